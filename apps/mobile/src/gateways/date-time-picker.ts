@@ -1,0 +1,19 @@
+import type { ComponentType } from "react";
+
+export interface DateTimeDialogProps {
+  isOpen: boolean;
+  value: Date;
+  minimumDate: Date;
+  maximumDate: Date;
+  /** BCP 47 tag. */
+  locale: string;
+  title: string;
+  confirmLabel: string;
+  closeLabel: string;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
+}
+
+export interface DateTimePickerGateway {
+  Dialog: ComponentType<DateTimeDialogProps>;
+}

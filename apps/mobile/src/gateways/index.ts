@@ -1,0 +1,10 @@
+export type * from "./calendar";
+export { type Gateways, GatewaysProvider, useGateways } from "./context";
+export type * from "./crash-reporter";
+export type * from "./date-time-picker";
+export type * from "./identity";
+export type * from "./pickers";
+export type * from "./push";
+export type * from "./share";
+export type * from "./token-storage";
+export type * from "./view-capture";
