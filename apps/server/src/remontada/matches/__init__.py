@@ -1,0 +1,1 @@
+"""Matches and the lifecycle of a result, from logging to confirmation or deletion."""

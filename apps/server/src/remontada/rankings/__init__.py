@@ -1,0 +1,1 @@
+"""Season standings, global and category rankings, and rating history."""

@@ -1,0 +1,87 @@
+from datetime import datetime
+from uuid import UUID
+
+from remontada.core.database import Base
+from remontada.ratings.scopes import RatingScope
+from sqlalchemy import Boolean, ForeignKey, Index, SmallInteger, text
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+RECENT_FORM_LENGTH = 5
+
+
+class PlayerRating(Base):
+    """A player's totals in one scope. A player without a row has the initial rating."""
+
+    __tablename__ = "player_rating"
+    __table_args__ = (
+        Index(
+            "ix_player_rating_ranking",
+            "scope",
+            "scope_ref",
+            "rating",
+            "player_id",
+            postgresql_where=text("is_listed"),
+        ),
+    )
+
+    player_id: Mapped[UUID] = mapped_column(
+        ForeignKey("player.id", ondelete="CASCADE"), primary_key=True
+    )
+    scope: Mapped[RatingScope] = mapped_column(primary_key=True)
+    scope_ref: Mapped[str] = mapped_column(primary_key=True)
+    rating: Mapped[int]
+    played: Mapped[int]
+    won: Mapped[int]
+    game_difference: Mapped[int]
+    # True for a win, newest match first.
+    recent_form: Mapped[list[bool]] = mapped_column(ARRAY(Boolean))
+    # Rankings list accounts only. A closed season lists those who were members when it closed.
+    is_listed: Mapped[bool]
+
+
+class RatingChange(Base):
+    """One player's part of a confirmed match in one scope.
+
+    The row repeats the match's order key and result, so that a replay reads this table only.
+    """
+
+    __tablename__ = "rating_change"
+    __table_args__ = (
+        Index(
+            "ix_rating_change_timeline",
+            "player_id",
+            "scope",
+            "scope_ref",
+            "played_at",
+            "match_created_at",
+            "match_id",
+        ),
+    )
+
+    match_id: Mapped[UUID] = mapped_column(ForeignKey("match.id"), primary_key=True)
+    scope: Mapped[RatingScope] = mapped_column(primary_key=True)
+    slot: Mapped[int] = mapped_column(SmallInteger, primary_key=True)
+    scope_ref: Mapped[str]
+    player_id: Mapped[UUID] = mapped_column(ForeignKey("player.id"))
+    played_at: Mapped[datetime]
+    match_created_at: Mapped[datetime]
+    is_win: Mapped[bool]
+    # Games won minus games lost by this player's team.
+    game_difference: Mapped[int] = mapped_column(SmallInteger)
+    rating_before: Mapped[int]
+    delta: Mapped[int] = mapped_column(SmallInteger)
+
+
+class RatingBucket(Base):
+    """How many listed players hold one rating in a global or category scope.
+
+    A rank is a sum over these rows, whose number does not depend on the number of players.
+    """
+
+    __tablename__ = "rating_bucket"
+
+    scope: Mapped[RatingScope] = mapped_column(primary_key=True)
+    scope_ref: Mapped[str] = mapped_column(primary_key=True)
+    rating: Mapped[int] = mapped_column(primary_key=True)
+    player_count: Mapped[int]

@@ -1,0 +1,1 @@
+"""Player profiles and the statistics computed from confirmed matches."""
