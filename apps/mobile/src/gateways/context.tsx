@@ -6,6 +6,7 @@ import type { DateTimePickerGateway } from "./date-time-picker";
 import type { IdentityGateway } from "./identity";
 import type { PhotoPickerGateway, SpreadsheetPickerGateway } from "./pickers";
 import type { PushGateway } from "./push";
+import type { RealtimeGateway } from "./realtime";
 import type { ShareGateway } from "./share";
 import type { TokenStorageGateway } from "./token-storage";
 import type { ViewCaptureGateway } from "./view-capture";
@@ -22,6 +23,7 @@ export interface Gateways {
   viewCapture: ViewCaptureGateway;
   dateTimePicker: DateTimePickerGateway;
   crashReporter: CrashReporterGateway;
+  realtime: RealtimeGateway;
 }
 
 const GatewaysContext = createContext<Gateways | null>(null);

@@ -5,6 +5,7 @@ export type * from "./date-time-picker";
 export type * from "./identity";
 export type * from "./pickers";
 export type * from "./push";
+export type * from "./realtime";
 export type * from "./share";
 export type * from "./token-storage";
 export type * from "./view-capture";

@@ -1,0 +1,16 @@
+export const clubs = {
+  pickerTitle: "Choose a club",
+  search: "Search by name or city",
+  none: "No club",
+  noResults: "No club found. Add it so your group can find it too.",
+  offline: "You’re offline, so only your recent clubs are shown.",
+  add: "Add a club",
+  addNamed: "Add “{{name}}”",
+  name: "Club name",
+  nameLength: "Enter a name of 2 to 60 characters.",
+  city: "City",
+  cityLength: "Enter a city of 2 to 60 characters.",
+  country: "Country code",
+  countryFormat: "Enter two letters, such as ES.",
+  submit: "Add club",
+};

@@ -1,0 +1,17 @@
+export const profileForm = {
+  setupTitle: "Your profile",
+  editTitle: "Edit profile",
+  name: "Name",
+  namePlaceholder: "How your group knows you",
+  nameLength: "Enter a name of 2 to 30 characters.",
+  level: "Level",
+  hand: "Dominant hand",
+  style: "Playing style",
+  homeClub: "Home club",
+  homeClubPlaceholder: "Choose a club (optional)",
+  addPhoto: "Add a photo",
+  changePhoto: "Change photo",
+  removePhoto: "Remove photo",
+  photoUnreadable: "We couldn’t open that photo. Try another one.",
+  saved: "Profile saved",
+};

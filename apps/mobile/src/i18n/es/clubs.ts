@@ -1,0 +1,18 @@
+import type { clubs as english } from "../en/clubs";
+
+export const clubs: typeof english = {
+  pickerTitle: "Elige un club",
+  search: "Busca por nombre o ciudad",
+  none: "Sin club",
+  noResults: "No hay ningún club. Añádelo para que tu grupo también lo encuentre.",
+  offline: "No tienes conexión, así que solo ves tus clubes recientes.",
+  add: "Añadir un club",
+  addNamed: "Añadir «{{name}}»",
+  name: "Nombre del club",
+  nameLength: "Escribe un nombre de 2 a 60 caracteres.",
+  city: "Ciudad",
+  cityLength: "Escribe una ciudad de 2 a 60 caracteres.",
+  country: "Código de país",
+  countryFormat: "Escribe dos letras, como ES.",
+  submit: "Añadir club",
+};

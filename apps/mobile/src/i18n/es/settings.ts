@@ -1,0 +1,52 @@
+import type { settings as english } from "../en/settings";
+
+export const settings: typeof english = {
+  title: "Ajustes",
+  loadError: "No hemos podido cargar tus ajustes de notificaciones",
+  appearance: "Idioma y aspecto",
+  language: "Idioma",
+  theme: "Tema",
+  themes: { system: "Sistema", light: "Claro", dark: "Oscuro" },
+  notifications: "Notificaciones",
+  reminders: "Recordatorios",
+  remindersHint: "Un aviso antes de cada partido programado",
+  remindersDenied: "Las notificaciones están desactivadas en los ajustes del móvil",
+  openSystemSettings: "Abrir ajustes del móvil",
+  leadTime: "Avisarme",
+  leadTimes: { 15: "15 minutos antes", 60: "1 hora antes", 1440: "1 día antes" },
+  email: "Correo electrónico",
+  emailHint: "Resultados e invitaciones que no hayas visto, a {{email}}",
+  privacy: "Privacidad",
+  exportData: "Exportar mis datos",
+  about: "Información",
+  contact: "Contacto",
+  version: "Remontada {{version}}",
+  signOut: {
+    action: "Cerrar sesión",
+    title: "¿Cerrar sesión?",
+    message:
+      "Dejarás de recibir recordatorios en este móvil. Los resultados en cola se guardan para cuando vuelvas a entrar.",
+  },
+  blocked: {
+    title: "Jugadores bloqueados",
+    hint: "No pueden enviarte solicitudes ni invitaciones, ni registrar amistosos contigo.",
+    emptyTitle: "No has bloqueado a nadie",
+    emptyMessage: "Puedes bloquear a un jugador desde su perfil.",
+    unblock: "Desbloquear",
+    unblockPlayer: "Desbloquear a {{name}}",
+    unblocked: "Has desbloqueado a {{name}}",
+  },
+  deletion: {
+    action: "Eliminar cuenta",
+    heading: "No se puede deshacer",
+    profile: "Se borran tu nombre, tu foto, tu correo y tus amistades.",
+    matches: "Tus partidos siguen en el historial de los demás, como «Exjugador».",
+    leagues:
+      "Las ligas que administras pasan al miembro más antiguo, o se eliminan si nadie más tiene cuenta.",
+    keyword: "ELIMINAR",
+    confirmationLabel: "Escribe {{keyword}} para confirmar",
+    confirmationMismatch: "Escribe la palabra tal como aparece.",
+    submit: "Eliminar mi cuenta",
+    deleted: "Tu cuenta se ha eliminado",
+  },
+};
