@@ -1,0 +1,60 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import APIRouter, FastAPI
+
+from remontada.auth.errors import InvalidSessionError
+from remontada.clubs.router import router as clubs_router
+from remontada.core.body_limits import BodyLimitMiddleware
+from remontada.core.database import create_database_engine, create_session_factory
+from remontada.core.error_handlers import register_error_handlers
+from remontada.core.errors import InvalidInputError, ServiceUnavailableError, declare_errors
+from remontada.core.health import router as health_router
+from remontada.core.openapi import ApiApplication
+from remontada.core.settings import Settings
+from remontada.gateways.protocols import Gateways
+
+# The first match wins, so /players/me must precede /players/{player_id}.
+ROUTERS: list[APIRouter] = [
+    health_router,
+    clubs_router,
+]
+
+
+@asynccontextmanager
+async def manage_engine(application: FastAPI) -> AsyncIterator[None]:
+    yield
+    application.state.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Build the routes alone, which is all that the OpenAPI export needs."""
+    api = ApiApplication(
+        title="Remontada API",
+        version="1.0.0",
+        docs=None,
+        lifespan=manage_engine,
+        generate_unique_id_function=lambda route: route.name,
+        responses=declare_errors(InvalidSessionError, InvalidInputError, ServiceUnavailableError),
+    )
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api
+
+
+def create_application(settings: Settings, gateways: Gateways) -> FastAPI:
+    application = create_api()
+    application.state.settings = settings
+    application.state.gateways = gateways
+    application.state.engine = create_database_engine(settings)
+    application.state.session_factory = create_session_factory(application.state.engine)
+    application.add_middleware(
+        BodyLimitMiddleware,
+        default_limit=settings.max_json_body_bytes,
+        upload_limits={
+            r"/players/me/photo": settings.max_photo_bytes,
+            r"/leagues/[^/]+/imports(/preview)?": settings.max_import_bytes,
+        },
+    )
+    return application

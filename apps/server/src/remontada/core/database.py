@@ -1,0 +1,58 @@
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
+
+from remontada.core.settings import Settings
+
+SessionFactory = sessionmaker[Session]
+
+CONNECT_TIMEOUT_SECONDS = 3
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map = {
+        str: Text(),
+        datetime: DateTime(timezone=True),
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def parse_database_url(database_url: str) -> URL:
+    """Accept any PostgreSQL URL scheme and select the psycopg driver."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(settings: Settings) -> Engine:
+    return create_engine(
+        parse_database_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=settings.database_pool_timeout_seconds,
+        # Parameters hold email addresses and invite codes, which must stay out of the logs.
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # JIT compilation takes longer than any of the application's queries.
+            "options": "-c timezone=UTC -c jit=off",
+        },
+    )
+
+
+def create_session_factory(engine: Engine) -> SessionFactory:
+    return sessionmaker(engine, expire_on_commit=False)

@@ -1,0 +1,28 @@
+from typing import Literal
+
+from fastapi import APIRouter, Request
+from sqlalchemy import select
+
+from remontada.core.database import SessionFactory
+from remontada.core.schemas import ApiModel
+
+router = APIRouter(tags=["health"])
+
+
+class HealthStatus(ApiModel):
+    status: Literal["ok"] = "ok"
+
+
+@router.get("/health")
+async def get_health() -> HealthStatus:
+    """Liveness: answers without touching the database."""
+    return HealthStatus()
+
+
+@router.get("/ready")
+def get_readiness(request: Request) -> HealthStatus:
+    """Readiness: answers 503 while the database is unreachable."""
+    session_factory: SessionFactory = request.app.state.session_factory
+    with session_factory() as session:
+        session.execute(select(1))
+    return HealthStatus()
