@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { XStack, YStack } from "tamagui";
+
+import { Text } from "../primitives/text";
+
+interface FormMarkersProps {
+  /** Oldest first; true is a win. */
+  results: readonly boolean[];
+  winLetter: string;
+  lossLetter: string;
+}
+
+/** A player's recent form. Decorative: the row that holds it speaks a summary. */
+export function FormMarkers({ results, winLetter, lossLetter }: FormMarkersProps): ReactElement {
+  return (
+    <XStack aria-hidden gap={3} paddingTop={2}>
+      {results.map((isWin, index) => (
+        <YStack
+          key={index}
+          width={16}
+          height={16}
+          alignItems="center"
+          justifyContent="center"
+          borderRadius={5}
+          backgroundColor={isWin ? "$successSoft" : "$dangerSoft"}
+        >
+          <Text
+            variant="captionStrong"
+            fontSize={9}
+            lineHeight={12}
+            color={isWin ? "$success" : "$danger"}
+            maxFontSizeMultiplier={1.2}
+          >
+            {isWin ? winLetter : lossLetter}
+          </Text>
+        </YStack>
+      ))}
+    </XStack>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+import { YStack } from "tamagui";
+
+import { Text } from "../primitives/text";
+import { getMedalColor } from "../theme/colors";
+
+interface MedalRankProps {
+  /** Null for a player with no confirmed match. */
+  rank: number | null;
+  /** False where a podium already shows the medals. */
+  hasMedal?: boolean;
+}
+
+export function MedalRank({ rank, hasMedal = true }: MedalRankProps): ReactElement {
+  const medalColor = hasMedal ? getMedalColor(rank) : undefined;
+
+  return (
+    <YStack
+      minWidth={hasMedal ? 26 : 18}
+      minHeight={26}
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="$pill"
+      backgroundColor={`$${medalColor ?? "transparent"}`}
+    >
+      <Text
+        variant="captionStrong"
+        fontSize={13}
+        color={medalColor ? "$ink" : "$text"}
+        maxFontSizeMultiplier={1.3}
+      >
+        {rank ?? "–"}
+      </Text>
+    </YStack>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { Switch } from "react-native";
+
+import type { IconComponent } from "../primitives/icon";
+import { useColors } from "../theme/use-colors";
+import { ListRow } from "./list-row";
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconComponent;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled,
+  ...rowProps
+}: SwitchRowProps): ReactElement {
+  const colors = useColors();
+
+  return (
+    <ListRow
+      {...rowProps}
+      actions={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          hitSlop={12}
+          trackColor={{ false: colors.muted, true: colors.primary }}
+          thumbColor={colors.paper}
+        />
+      }
+    />
+  );
+}

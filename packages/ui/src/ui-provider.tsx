@@ -1,0 +1,31 @@
+import { type ReactElement, type ReactNode, useMemo } from "react";
+import { TamaguiProvider } from "tamagui";
+
+import { RootToastHost } from "./overlays/toast-host";
+import type { ColorScheme } from "./theme/colors";
+import { tamaguiConfig } from "./theme/tamagui-config";
+import { UiContext, type UiContextValue } from "./theme/ui-context";
+
+interface UiProviderProps extends UiContextValue {
+  colorScheme: ColorScheme;
+  children: ReactNode;
+}
+
+/** Requires a `SafeAreaProvider` ancestor. */
+export function UiProvider({
+  colorScheme,
+  labels,
+  resolveImageUrl,
+  children,
+}: UiProviderProps): ReactElement {
+  const value = useMemo(() => ({ labels, resolveImageUrl }), [labels, resolveImageUrl]);
+
+  return (
+    <TamaguiProvider config={tamaguiConfig} defaultTheme={colorScheme}>
+      <UiContext value={value}>
+        {children}
+        <RootToastHost />
+      </UiContext>
+    </TamaguiProvider>
+  );
+}
