@@ -7,7 +7,7 @@ export interface CalendarEvent {
 }
 
 /** `unknown`: Android does not report what the player did in the calendar app. */
-export type CalendarOutcome = "saved" | "cancelled" | "denied" | "unknown";
+export type CalendarOutcome = "saved" | "cancelled" | "unknown";
 
 export interface CalendarGateway {
   /** False once the player has denied calendar access. */

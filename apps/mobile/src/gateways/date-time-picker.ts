@@ -9,7 +9,6 @@ export interface DateTimeDialogProps {
   locale: string;
   title: string;
   confirmLabel: string;
-  closeLabel: string;
   onConfirm: (value: Date) => void;
   onCancel: () => void;
 }

@@ -1,0 +1,12 @@
+import type { View } from "react-native";
+import { captureRef } from "react-native-view-shot";
+
+import type { ViewCaptureGateway } from "../view-capture";
+
+export const viewCapture: ViewCaptureGateway = {
+  async captureView(view: View): Promise<string> {
+    const location = await captureRef(view, { format: "png", result: "tmpfile" });
+    // iOS returns a path and Android a URI.
+    return location.startsWith("/") ? `file://${location}` : location;
+  },
+};
