@@ -2,7 +2,7 @@ from pathlib import Path
 
 from pydantic import Field, PositiveInt, SecretStr
 
-from remontada.core.settings import Settings
+from remontada.core.settings import LogLevel, Settings
 
 REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[3]
 RAISED_ADDRESS_LIMIT = 1_000_000
@@ -13,6 +13,7 @@ class DevelopmentSettings(Settings):
 
     database_url: str = "postgresql://postgres@localhost:5432/remontada_dev"
     redis_url: str = "redis://localhost:6379/0"
+    log_level: LogLevel = "WARNING"
     public_url: str = "http://localhost:8000"
     secret_key: SecretStr = SecretStr("insecure-development-key-for-signing-tokens")
     encryption_key: SecretStr = SecretStr("insecure-development-key-for-encryption")

@@ -3,20 +3,29 @@ from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI
 
+from remontada.accounts.profile_router import router as profile_router
+from remontada.accounts.session_router import router as session_router
+from remontada.auth.app_link_router import router as app_link_router
+from remontada.auth.callback_router import router as callback_router
 from remontada.auth.errors import InvalidSessionError
 from remontada.clubs.router import router as clubs_router
 from remontada.core.body_limits import BodyLimitMiddleware
 from remontada.core.database import create_database_engine, create_session_factory
-from remontada.core.error_handlers import register_error_handlers
+from remontada.core.error_handlers import handle_outage, register_error_handlers
 from remontada.core.errors import InvalidInputError, ServiceUnavailableError, declare_errors
 from remontada.core.health import router as health_router
+from remontada.core.logging import RequestLogMiddleware
 from remontada.core.openapi import ApiApplication
 from remontada.core.settings import Settings
-from remontada.gateways.protocols import Gateways
+from remontada.gateways.protocols import Gateways, GatewayUnavailableError
 
 # The first match wins, so /players/me must precede /players/{player_id}.
 ROUTERS: list[APIRouter] = [
     health_router,
+    session_router,
+    callback_router,
+    app_link_router,
+    profile_router,
     clubs_router,
 ]
 
@@ -38,6 +47,7 @@ def create_api() -> FastAPI:
         responses=declare_errors(InvalidSessionError, InvalidInputError, ServiceUnavailableError),
     )
     register_error_handlers(api)
+    api.add_exception_handler(GatewayUnavailableError, handle_outage)
     for router in ROUTERS:
         api.include_router(router)
     return api
@@ -57,4 +67,5 @@ def create_application(settings: Settings, gateways: Gateways) -> FastAPI:
             r"/leagues/[^/]+/imports(/preview)?": settings.max_import_bytes,
         },
     )
+    application.add_middleware(RequestLogMiddleware)
     return application

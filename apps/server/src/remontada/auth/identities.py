@@ -9,9 +9,11 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from remontada.auth.dependencies import AnonymousCaller
 from remontada.auth.errors import ProviderUnavailableError, SignInRejectedError
 from remontada.auth.models import Identity, PendingRefreshToken, UsedNonce
 from remontada.core.clock import get_current_time
+from remontada.core.rate_limits import SIGN_IN_LIMIT, consume_quota
 from remontada.core.settings import Settings
 from remontada.gateways.protocols import (
     GatewayRejectedError,
@@ -27,6 +29,12 @@ PENDING_TOKEN_LIFETIME = timedelta(hours=1)
 NONCE_RETENTION = timedelta(hours=1)
 
 logger = structlog.stdlib.get_logger()
+
+
+def count_sign_in_attempt(visitor: AnonymousCaller) -> None:
+    """Commit separately, so that a refused sign-in still counts."""
+    with visitor.session_factory.begin() as session:
+        consume_quota(session, visitor.settings, SIGN_IN_LIMIT, visitor.client_address)
 
 
 def verify_identity(

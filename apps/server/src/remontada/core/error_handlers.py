@@ -86,8 +86,8 @@ async def handle_unstorable_value(request: Request, error: Exception) -> JSONRes
     return build_error_response(request, InvalidInputError())
 
 
-async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
-    logger.error("database_unavailable", error=str(error))
+async def handle_outage(request: Request, error: Exception) -> JSONResponse:
+    logger.error("dependency_unavailable", error=str(error))
     return build_error_response(request, ServiceUnavailableError(headers=RETRY_AFTER_HEADERS))
 
 
@@ -101,5 +101,5 @@ def register_error_handlers(application: FastAPI) -> None:
     for value_error_class in (exc.DataError, UnicodeEncodeError):
         application.exception_handler(value_error_class)(handle_unstorable_value)
     for outage_error_class in (exc.OperationalError, exc.InterfaceError, exc.TimeoutError):
-        application.exception_handler(outage_error_class)(handle_database_outage)
+        application.exception_handler(outage_error_class)(handle_outage)
     application.exception_handler(Exception)(handle_unexpected_error)

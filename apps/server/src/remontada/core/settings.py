@@ -1,8 +1,12 @@
+from typing import Literal
+
 from pydantic import PositiveFloat, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 KILOBYTE = 1024
 MEGABYTE = 1024 * KILOBYTE
+
+LogLevel = Literal["DEBUG", "INFO", "WARNING", "ERROR"]
 
 
 class Settings(BaseSettings):
@@ -14,6 +18,8 @@ class Settings(BaseSettings):
     database_pool_size: PositiveInt = 10
     database_pool_timeout_seconds: PositiveFloat = 10
     redis_url: str
+    job_interval_seconds: PositiveFloat = 60
+    log_level: LogLevel = "INFO"
     public_url: str
     secret_key: SecretStr
     encryption_key: SecretStr

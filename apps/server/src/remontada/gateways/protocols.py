@@ -30,7 +30,7 @@ class VerifiedIdentity:
 @dataclass(frozen=True, kw_only=True)
 class ProviderTokens:
     id_token: str
-    refresh_token: str | None
+    refresh_token: str | None = None
 
 
 class IdentityGateway(Protocol):
