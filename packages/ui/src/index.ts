@@ -31,6 +31,7 @@ export { TextField, type TextFieldProps } from "./forms/text-field";
 export { Ball } from "./illustrations/ball";
 export { CourtIllustration } from "./illustrations/court-illustration";
 export { CourtLines } from "./illustrations/court-lines";
+export { AppleLogo, GoogleLogo } from "./illustrations/provider-logos";
 export { Card, Divider, HeroCard } from "./layout/card";
 export {
   NavigationHeader,

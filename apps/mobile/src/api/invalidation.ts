@@ -32,7 +32,7 @@ const RESULT_QUERIES: QueryOperationId[] = [
 
 const RATING_QUERIES: QueryOperationId[] = [
   "getLeague",
-  "getMatchOptions",
+  "getMatchFormOptions",
   "getOwnPlayer",
   "getPlayer",
   "getPlayerStatistics",
@@ -58,7 +58,11 @@ const FRIENDSHIP_QUERIES: QueryOperationId[] = [
   "searchPlayers",
 ];
 
-const FRIEND_LIST_QUERIES: QueryOperationId[] = ["getMatchOptions", "listFriends", "listRankings"];
+const FRIEND_LIST_QUERIES: QueryOperationId[] = [
+  "getMatchFormOptions",
+  "listFriends",
+  "listRankings",
+];
 
 const MEMBERSHIP_QUERIES: QueryOperationId[] = [
   "browseLeagues",
@@ -82,7 +86,7 @@ const AFFECTED_QUERIES: Record<ChangeEventType, QueryOperationId[] | "all"> = {
   "league.changed": [
     ...MEMBERSHIP_QUERIES,
     ...SCHEDULE_QUERIES,
-    "getMatchOptions",
+    "getMatchFormOptions",
     "getSeasonSummary",
     "getStandings",
     "listSeasonMatches",

@@ -22,7 +22,7 @@ export const MAX_CACHE_LENGTH = 650_000;
 const PERSISTED_QUERIES: QueryOperationId[] = [
   "getOwnPlayer",
   "getHome",
-  "getMatchOptions",
+  "getMatchFormOptions",
   "listReminders",
   "listScheduledMatches",
   "listOwnMatches",

@@ -4,7 +4,7 @@ import { i18n } from "../i18n";
 import { createDateFormatters, type DateFormatters } from "./dates";
 import { createNumberFormatters, type NumberFormatters } from "./numbers";
 
-export type Formatters = DateFormatters & NumberFormatters;
+export type Formatters = DateFormatters & NumberFormatters & { languageTag: string };
 
 const LANGUAGE_TAGS: Record<Locale, string> = { en: "en-GB", es: "es-ES" };
 
@@ -12,6 +12,7 @@ const formattersByLocale = new Map<Locale, Formatters>();
 
 export function getFormatters(locale: Locale): Formatters {
   const formatters = formattersByLocale.get(locale) ?? {
+    languageTag: LANGUAGE_TAGS[locale],
     ...createDateFormatters(LANGUAGE_TAGS[locale], i18n.getFixedT(locale)),
     ...createNumberFormatters(LANGUAGE_TAGS[locale]),
   };

@@ -4,7 +4,7 @@ export const auth = {
   signInWith: { apple: "Sign in with Apple", google: "Sign in with Google" },
   failed: "We couldn’t sign you in. Try again.",
   unreachable: "Remontada isn’t responding. Check your connection and try again.",
-  pendingInvite: "Sign in to open your league invitation.",
+  pendingInvite: "Sign in to join the league",
   free: "Free, with no ads.",
   privacy: "Privacy policy",
   terms: "Terms of use",

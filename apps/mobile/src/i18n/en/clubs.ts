@@ -1,11 +1,10 @@
 export const clubs = {
   pickerTitle: "Choose a club",
+  placeholder: "Choose a club (optional)",
   search: "Search by name or city",
   none: "No club",
   noResults: "No club found. Add it so your group can find it too.",
-  offline: "You’re offline, so only your recent clubs are shown.",
   add: "Add a club",
-  addNamed: "Add “{{name}}”",
   name: "Club name",
   nameLength: "Enter a name of 2 to 60 characters.",
   city: "City",
@@ -13,4 +12,6 @@ export const clubs = {
   country: "Country code",
   countryFormat: "Enter two letters, such as ES.",
   submit: "Add club",
+  backToSearch: "Back to search",
+  all: "All clubs",
 };

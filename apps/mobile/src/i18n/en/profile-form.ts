@@ -8,7 +8,6 @@ export const profileForm = {
   hand: "Dominant hand",
   style: "Playing style",
   homeClub: "Home club",
-  homeClubPlaceholder: "Choose a club (optional)",
   addPhoto: "Add a photo",
   changePhoto: "Change photo",
   removePhoto: "Remove photo",

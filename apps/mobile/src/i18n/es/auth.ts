@@ -6,7 +6,7 @@ export const auth: typeof english = {
   signInWith: { apple: "Iniciar sesión con Apple", google: "Iniciar sesión con Google" },
   failed: "No hemos podido iniciar tu sesión. Vuelve a intentarlo.",
   unreachable: "Remontada no responde. Revisa tu conexión y vuelve a intentarlo.",
-  pendingInvite: "Inicia sesión para abrir tu invitación a la liga.",
+  pendingInvite: "Inicia sesión para unirte a la liga",
   free: "Gratis y sin anuncios.",
   privacy: "Política de privacidad",
   terms: "Condiciones de uso",

@@ -2,12 +2,11 @@ import type { clubs as english } from "../en/clubs";
 
 export const clubs: typeof english = {
   pickerTitle: "Elige un club",
+  placeholder: "Elige un club (opcional)",
   search: "Busca por nombre o ciudad",
   none: "Sin club",
   noResults: "No hay ningún club. Añádelo para que tu grupo también lo encuentre.",
-  offline: "No tienes conexión, así que solo ves tus clubes recientes.",
   add: "Añadir un club",
-  addNamed: "Añadir «{{name}}»",
   name: "Nombre del club",
   nameLength: "Escribe un nombre de 2 a 60 caracteres.",
   city: "Ciudad",
@@ -15,4 +14,6 @@ export const clubs: typeof english = {
   country: "Código de país",
   countryFormat: "Escribe dos letras, como ES.",
   submit: "Añadir club",
+  backToSearch: "Volver a la búsqueda",
+  all: "Todos los clubes",
 };

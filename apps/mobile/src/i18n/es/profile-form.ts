@@ -10,7 +10,6 @@ export const profileForm: typeof english = {
   hand: "Mano dominante",
   style: "Posición",
   homeClub: "Club habitual",
-  homeClubPlaceholder: "Elige un club (opcional)",
   addPhoto: "Añadir foto",
   changePhoto: "Cambiar foto",
   removePhoto: "Quitar foto",

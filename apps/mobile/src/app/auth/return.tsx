@@ -1,0 +1,1 @@
+export { AuthReturnScreen as default } from "../../features/auth/auth-return-screen";

@@ -1,0 +1,71 @@
+import type { ClubSummary } from "@remontada/api-client";
+import { IconTile, ListGroup, ListRow, Note, SearchField, Text } from "@remontada/ui";
+import MapPin from "lucide-react-native/icons/map-pin";
+import MapPinOff from "lucide-react-native/icons/map-pin-off";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { PaginatedList } from "../../components/paginated-list";
+import { useDebouncedValue } from "../../hooks/use-debounced-value";
+import { useClubSearch } from "./use-clubs";
+
+interface ClubSearchProps {
+  searchText: string;
+  onSearchTextChange: (text: string) => void;
+  suggestedClubs: readonly ClubSummary[];
+  onSelect: (club: ClubSummary | null) => void;
+}
+
+export function ClubSearch({
+  searchText,
+  onSearchTextChange,
+  suggestedClubs,
+  onSelect,
+}: ClubSearchProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useDebouncedValue(searchText.trim());
+  const clubs = useClubSearch(query);
+
+  function renderClub(club: ClubSummary): ReactElement {
+    return (
+      <ListRow
+        key={club.id}
+        leading={<IconTile icon={MapPin} size={38} />}
+        title={club.name}
+        subtitle={`${club.city} · ${club.country}`}
+        onPress={() => onSelect(club)}
+      />
+    );
+  }
+
+  const suggestions = (
+    <>
+      <ListGroup>
+        {suggestedClubs.map(renderClub)}
+        <ListRow
+          leading={<IconTile icon={MapPinOff} tone="neutral" size={38} />}
+          title={t("clubs.none")}
+          onPress={() => onSelect(null)}
+        />
+      </ListGroup>
+      <Text variant="label" color="$muted">
+        {t("clubs.all")}
+      </Text>
+    </>
+  );
+
+  return (
+    <>
+      <SearchField label={t("clubs.search")} value={searchText} onChangeText={onSearchTextChange} />
+      <PaginatedList
+        query={clubs}
+        renderItem={renderClub}
+        keyExtractor={(club) => club.id}
+        header={query === "" ? suggestions : null}
+        empty={<Note message={t("clubs.noResults")} />}
+        errorVariant="card"
+        contentContainerStyle={{ flexGrow: 1 }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { notifications as english } from "../en/notifications";
+
+export const notifications: typeof english = {
+  title: "Notificaciones",
+  bellUnread_one: "Notificaciones, {{count}} sin leer",
+  bellUnread_other: "Notificaciones, {{count}} sin leer",
+  unread: "Nueva",
+  unknownActor: "Alguien",
+  loadError: "No hemos podido cargar tus notificaciones",
+  emptyTitle: "Estás al día",
+  emptyMessage:
+    "Aquí verás los resultados por confirmar, las invitaciones y las solicitudes de amistad.",
+  emptyAction: "Programar un partido",
+  kinds: {
+    match_pending: "{{actor}} ha registrado un partido contigo",
+    match_confirmed: "Tu resultado está confirmado",
+    match_disputed: "{{actor}} ha impugnado un resultado",
+    match_deleted: "{{actor}} ha eliminado un resultado",
+    match_invitation: "{{actor}} te ha invitado a un partido",
+    match_changed: "{{actor}} ha cambiado un partido programado",
+    match_cancelled: "Se ha cancelado un partido programado",
+    match_replaced: "{{actor}} ha dado tu plaza en un partido a otra persona",
+    match_reminder: "Tienes un partido pronto",
+    invitation_accepted: "{{actor}} ha aceptado tu invitación",
+    invitation_declined: "{{actor}} no puede ir a tu partido",
+    slot_taken: "{{actor}} ha ocupado una plaza libre en tu partido",
+    friend_request: "{{actor}} te ha enviado una solicitud de amistad",
+    friend_accepted: "{{actor}} ha aceptado tu solicitud de amistad",
+    league_request: "{{actor}} quiere unirse a tu liga",
+    league_approved: "Han aceptado tu solicitud para unirte",
+    admin_transferred: "Ahora administras la liga",
+    season_started: "Ha empezado una nueva temporada",
+    guest_claim_requested: "{{actor}} ha reclamado los resultados de un invitado",
+    guest_claim_approved: "Tus resultados como invitado ya son tuyos",
+    guest_claim_rejected: "Han rechazado tu solicitud sobre un invitado",
+  },
+};

@@ -1,0 +1,18 @@
+import { useIsRestoring } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+
+import { RealtimeSync } from "../features/realtime/realtime-sync";
+import { DeviceSettingsSync } from "../features/settings/device-settings-sync";
+
+/** Background work that runs while a player is signed in. */
+export function AccountServices(): ReactElement | null {
+  if (useIsRestoring()) {
+    return null;
+  }
+  return (
+    <>
+      <RealtimeSync />
+      <DeviceSettingsSync />
+    </>
+  );
+}

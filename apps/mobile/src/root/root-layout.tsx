@@ -1,0 +1,26 @@
+import { useColors } from "@remontada/ui";
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { type ReactElement, useEffect, useMemo } from "react";
+
+import { useAppColorScheme } from "./use-app-color-scheme";
+
+export function RootLayout(): ReactElement {
+  const { background } = useColors();
+  const isDark = useAppColorScheme() === "dark";
+
+  // Both backgrounds show between two screens during a transition.
+  const navigationTheme = useMemo(() => {
+    const theme = isDark ? DarkTheme : DefaultTheme;
+    return { ...theme, colors: { ...theme.colors, background } };
+  }, [isDark, background]);
+  useEffect(() => void setBackgroundColorAsync(background), [background]);
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style={isDark ? "light" : "dark"} />
+      <Stack screenOptions={{ headerShown: false, animation: "fade" }} />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,71 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { onlineManager } from "@tanstack/react-query";
+import { act, render } from "@testing-library/react-native";
+import { ExpoRoot } from "expo-router";
+import { store as routerStore } from "expo-router/build/global-state/router-store";
+import { getMockContext } from "expo-router/build/testing-library/mock-config";
+
+import { AppProviders } from "../root/app-providers";
+import { usePreferencesStore } from "../stores/preferences";
+import { useSessionStore } from "../stores/session";
+import { writeSession } from "../stores/session-storage";
+import { API_URL, apiMock } from "./api-mock";
+import { buildOwnPlayer, VIEWER_ID } from "./fixtures";
+import { createTestGateways, type TestGateways } from "./gateways";
+
+interface RenderOptions {
+  /** Null starts signed out. */
+  playerId?: string | null;
+  gateways?: TestGateways;
+}
+
+const routes = getMockContext(`${__dirname}/../app`);
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  onlineManager.setOnline(true);
+  useSessionStore.setState(useSessionStore.getInitialState());
+  usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  await AsyncStorage.clear();
+  apiMock.respond("getOwnPlayer", buildOwnPlayer());
+  apiMock.respond("createSocketToken", { token: "socket-token" });
+});
+
+/** Advances the fake clock, and runs the promises and renders that its timers start. */
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Starts the whole app at `url`. Storage persists within a test, so a second call is a cold start. */
+export async function renderApp(
+  url: string,
+  { playerId = VIEWER_ID, gateways = createTestGateways() }: RenderOptions = {},
+): Promise<TestGateways> {
+  if (playerId !== null) {
+    await writeSession(gateways.tokenStorage, {
+      token: `token-${playerId}`,
+      playerId,
+      isProfileComplete: true,
+    });
+  }
+  render(
+    <AppProviders apiUrl={API_URL} gateways={gateways}>
+      <ExpoRoot context={routes} location={url} />
+    </AppProviders>,
+  );
+  // Restoring the session, restoring the cache and the first responses each need a render.
+  for (let renderIndex = 0; renderIndex < 3; renderIndex += 1) {
+    await advanceTime(1);
+  }
+  return gateways;
+}
+
+export async function setOnline(isOnline: boolean): Promise<void> {
+  act(() => onlineManager.setOnline(isOnline));
+  await advanceTime(1);
+}
+
+/** Returns the current route's path and query string. */
+export function getCurrentUrl(): string {
+  return routerStore.getRouteInfo().pathnameWithParams;
+}
