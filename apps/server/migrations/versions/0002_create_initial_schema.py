@@ -731,9 +731,49 @@ def upgrade() -> None:
         ["player_id", "scope", "scope_ref", "played_at", "match_created_at", "match_id"],
         unique=False,
     )
+    op.create_table(
+        "reminder",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("player_id", sa.Uuid(), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fire_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sent", sa.Boolean(), nullable=False),
+        sa.Column("acknowledged_session_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["acknowledged_session_id"],
+            ["auth_session.id"],
+            name=op.f("fk_reminder_acknowledged_session_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["match.id"], name=op.f("fk_reminder_match_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["player_id"], ["player.id"], name=op.f("fk_reminder_player_id")),
+        sa.PrimaryKeyConstraint("match_id", "player_id", name=op.f("pk_reminder")),
+    )
+    op.create_index(
+        op.f("ix_reminder_acknowledged_session_id"),
+        "reminder",
+        ["acknowledged_session_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_reminder_due",
+        "reminder",
+        ["fire_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT sent"),
+    )
+    op.create_index(
+        "ix_reminder_player_schedule", "reminder", ["player_id", "scheduled_at"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index("ix_reminder_player_schedule", table_name="reminder")
+    op.drop_index("ix_reminder_due", table_name="reminder", postgresql_where=sa.text("NOT sent"))
+    op.drop_index(op.f("ix_reminder_acknowledged_session_id"), table_name="reminder")
+    op.drop_table("reminder")
     op.drop_index("ix_rating_change_timeline", table_name="rating_change")
     op.drop_table("rating_change")
     op.drop_index(
