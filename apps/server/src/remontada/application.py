@@ -18,6 +18,10 @@ from remontada.core.logging import RequestLogMiddleware
 from remontada.core.openapi import ApiApplication
 from remontada.core.settings import Settings
 from remontada.gateways.protocols import Gateways, GatewayUnavailableError
+from remontada.home.router import router as home_router
+from remontada.matches.router import router as matches_router
+from remontada.rankings.router import router as rankings_router
+from remontada.stats.router import router as stats_router
 
 # The first match wins, so /players/me must precede /players/{player_id}.
 ROUTERS: list[APIRouter] = [
@@ -27,6 +31,10 @@ ROUTERS: list[APIRouter] = [
     app_link_router,
     profile_router,
     clubs_router,
+    matches_router,
+    rankings_router,
+    stats_router,
+    home_router,
 ]
 
 

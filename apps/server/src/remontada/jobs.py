@@ -9,6 +9,7 @@ from remontada.auth.cleanup import run_expired_row_cleanup
 from remontada.core.database import SessionFactory, create_database_engine, create_session_factory
 from remontada.core.settings import Settings
 from remontada.gateways.protocols import Gateways
+from remontada.matches.jobs import run_auto_confirmation
 from remontada.players.photos import run_photo_deletion
 
 Job = Callable[[SessionFactory, Settings, Gateways], object]
@@ -17,6 +18,7 @@ Job = Callable[[SessionFactory, Settings, Gateways], object]
 JOBS: list[Job] = [
     run_expired_row_cleanup,
     run_photo_deletion,
+    run_auto_confirmation,
 ]
 
 

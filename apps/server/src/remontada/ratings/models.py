@@ -1,13 +1,16 @@
 from datetime import datetime
 from uuid import UUID
 
-from remontada.core.database import Base
-from remontada.ratings.scopes import RatingScope
 from sqlalchemy import Boolean, ForeignKey, Index, SmallInteger, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
+from remontada.core.database import Base
+from remontada.ratings.scopes import RatingScope
+
 RECENT_FORM_LENGTH = 5
+# How many matches two players must share before a statistic names one as partner or opponent.
+MIN_SHARED_MATCH_COUNT = 3
 
 
 class PlayerRating(Base):
@@ -36,7 +39,7 @@ class PlayerRating(Base):
     game_difference: Mapped[int]
     # True for a win, newest match first.
     recent_form: Mapped[list[bool]] = mapped_column(ARRAY(Boolean))
-    # Rankings list accounts only. A closed season lists those who were members when it closed.
+    # True in the global and category scopes for an account: the all-players ranking lists these.
     is_listed: Mapped[bool]
 
 

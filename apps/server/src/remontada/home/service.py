@@ -1,0 +1,82 @@
+from collections.abc import Sequence
+from datetime import datetime
+
+from sqlalchemy import and_, func, or_
+
+from remontada.auth.dependencies import RequestContext
+from remontada.core.clock import get_current_time
+from remontada.friendships.lists import list_incoming_requests
+from remontada.home.schemas import Home
+from remontada.leagues.summaries import list_own_leagues
+from remontada.matches.lists import select_player_matches
+from remontada.matches.models import (
+    UNRESOLVED_STATUSES,
+    InvitationResponse,
+    Match,
+    MatchPlayer,
+    MatchStatus,
+)
+from remontada.matches.schemas import MatchAction, MatchView
+from remontada.matches.validation import MAX_RESULT_AGE
+from remontada.matches.views import build_match_views
+from remontada.notifications.service import count_unread_notifications
+from remontada.players.summaries import load_player_summaries
+from remontada.ratings.queries import get_ranking_position, list_rating_points
+from remontada.ratings.scopes import GLOBAL_SCOPE_KEY
+
+TREND_MATCH_COUNT = 12
+MAX_SECTION_SIZE = 20
+
+
+def get_home(context: RequestContext) -> Home:
+    session, player_id = context.session, context.player_id
+    position = get_ranking_position(session, GLOBAL_SCOPE_KEY, player_id)
+    points = list_rating_points(session, GLOBAL_SCOPE_KEY, player_id, limit=TREND_MATCH_COUNT)
+    starting_ratings = [point.rating - point.delta for point in points[:1]]
+
+    past_matches, upcoming_matches = _load_open_matches(context, get_current_time())
+    views = build_match_views(context, [*past_matches, *upcoming_matches])
+    past_views, upcoming_views = views[: len(past_matches)], views[len(past_matches) :]
+    invitations = [view for view in upcoming_views if MatchAction.ACCEPT in view.actions]
+    return Home(
+        player=load_player_summaries(session, [player_id], context.locale)[player_id],
+        global_rating=position.rating,
+        last_delta=points[-1].delta if points else None,
+        rank=position.rank,
+        ranked_player_count=position.ranked_player_count,
+        rating_trend=[*starting_ratings, *(point.rating for point in points)],
+        action_matches=[*filter(_needs_viewer_action, past_views), *invitations],
+        pending_matches=[view for view in past_views if not _needs_viewer_action(view)],
+        next_match=next((view for view in upcoming_views if view not in invitations), None),
+        leagues=list_own_leagues(session, player_id=player_id),
+        friend_requests=list_incoming_requests(context, limit=MAX_SECTION_SIZE),
+        unread_notification_count=count_unread_notifications(session, player_id=player_id),
+    )
+
+
+def _load_open_matches(
+    context: RequestContext, now: datetime
+) -> tuple[Sequence[Match], Sequence[Match]]:
+    """Return the player's open matches: past ones newest first, and upcoming ones soonest first."""
+    own_matches = select_player_matches(context.player_id).limit(MAX_SECTION_SIZE)
+    is_scheduled = and_(
+        Match.status == MatchStatus.SCHEDULED, MatchPlayer.response != InvitationResponse.DECLINED
+    )
+    is_waiting_for_result = and_(
+        is_scheduled, Match.scheduled_at.between(now - MAX_RESULT_AGE, now)
+    )
+    past = own_matches.where(or_(Match.status.in_(UNRESOLVED_STATUSES), is_waiting_for_result))
+    upcoming = own_matches.where(
+        MatchPlayer.played_at.is_(None), is_scheduled, Match.scheduled_at > now
+    )
+    past_time = func.coalesce(Match.played_at, Match.scheduled_at)
+    return (
+        context.session.scalars(past.order_by(past_time.desc(), Match.id)).all(),
+        context.session.scalars(upcoming.order_by(Match.scheduled_at, Match.id)).all(),
+    )
+
+
+def _needs_viewer_action(view: MatchView) -> bool:
+    if view.status is MatchStatus.DISPUTED:
+        return MatchAction.EDIT in view.actions
+    return MatchAction.CONFIRM in view.actions or MatchAction.CONVERT in view.actions

@@ -1,0 +1,70 @@
+"""Who may see a match, and the locks that a change to one takes."""
+
+from uuid import UUID
+
+from sqlalchemy import Uuid, bindparam, exists, or_, select
+from sqlalchemy.orm import Session, aliased
+
+from remontada.leagues.access import (
+    LeagueLock,
+    build_league_visible_filter,
+    build_member_filter,
+    lock_league,
+)
+from remontada.leagues.models import League
+from remontada.matches.errors import MatchNotFoundError
+from remontada.matches.models import Match, MatchPlayer
+
+# The statements that most requests run are built once, with the viewer as a parameter: building
+# one costs more than PostgreSQL takes to run it.
+VIEWER_ID = bindparam("viewer_id", type_=Uuid())
+
+# The alias keeps the subquery independent of a MatchPlayer in the enclosing query.
+_ViewerSlot = aliased(MatchPlayer, name="viewer_slot")
+
+# A viewer sees their own matches, the results of visible leagues and their leagues' schedules.
+IS_MATCH_VISIBLE = or_(
+    Match.organiser_id == VIEWER_ID,
+    exists()
+    .where(_ViewerSlot.match_id == Match.id, _ViewerSlot.player_id == VIEWER_ID)
+    .correlate(Match),
+    exists()
+    .where(
+        League.id == Match.league_id,
+        build_league_visible_filter(VIEWER_ID),
+        or_(Match.played_at.is_not(None), build_member_filter(League.id, VIEWER_ID)),
+    )
+    .correlate(Match),
+)
+
+_VISIBLE_MATCH_QUERY = select(Match).where(Match.id == bindparam("match_id"), IS_MATCH_VISIBLE)
+
+
+def get_visible_match(session: Session, *, match_id: UUID, player_id: UUID) -> Match:
+    match = session.scalar(_VISIBLE_MATCH_QUERY, {"match_id": match_id, "viewer_id": player_id})
+    if match is None:
+        raise MatchNotFoundError
+    return match
+
+
+def lock_visible_match(session: Session, *, match_id: UUID, player_id: UUID) -> Match:
+    """Lock the match's league against changes of its members, then lock and reload the match."""
+    match = get_visible_match(session, match_id=match_id, player_id=player_id)
+    if match.league_id is not None:
+        lock_league(session, league_id=match.league_id, lock=LeagueLock.SHARED)
+    lock_match(session, match)
+    return match
+
+
+def lock_match(session: Session, match: Match) -> None:
+    """Lock the row and reload `match` from it."""
+    session.refresh(match, with_for_update={"key_share": True})
+
+
+def load_lineup(session: Session, match_id: UUID) -> list[MatchPlayer]:
+    """Return the match's players in slot order, those who declined included."""
+    return list(
+        session.scalars(
+            select(MatchPlayer).where(MatchPlayer.match_id == match_id).order_by(MatchPlayer.slot)
+        )
+    )

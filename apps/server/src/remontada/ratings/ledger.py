@@ -1,0 +1,152 @@
+"""Bulk reads and writes of the rating_change table."""
+
+from collections.abc import Collection, Iterator, Mapping, Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlalchemy.orm import Session
+
+from remontada.ratings.bulk import encode_rows
+from remontada.ratings.elo import MatchResult, get_slot_sign, is_team_a_slot
+from remontada.ratings.replay import EntryState, LedgerEntry, OrderKey, RatingKey
+from remontada.ratings.scopes import RatingScope
+
+# Turns the (match_id, scope) pairs of `selected` into one row each. Slot 0 carries team A's values.
+_SELECT_ENTRIES = """
+    SELECT first.played_at, first.match_created_at, first.match_id, first.scope, first.scope_ref,
+           first.is_win, first.game_difference, first.delta, slots.player_ids, slots.ratings
+    FROM selected
+    JOIN rating_change AS first
+      ON (first.match_id, first.scope, first.slot) = (selected.match_id, selected.scope, 0)
+    CROSS JOIN LATERAL (
+        SELECT array_agg(player_id ORDER BY slot) AS player_ids,
+               array_agg(rating_before ORDER BY slot) AS ratings
+        FROM rating_change
+        WHERE (match_id, scope) = (selected.match_id, selected.scope)
+    ) AS slots
+"""
+
+_LOAD_MATCH_ENTRIES = """
+    WITH selected AS (
+        SELECT match_id, scope FROM rating_change WHERE match_id = ANY(:match_ids) AND slot = 0
+    )
+"""
+
+_LOAD_PLAYER_ENTRIES = """
+    WITH selected AS (
+        SELECT match_id, scope FROM rating_change WHERE player_id = :player_id AND scope <> 'season'
+    )
+"""
+
+_LOAD_LATER_ENTRIES = """
+    WITH selected AS (
+        SELECT DISTINCT later.match_id, later.scope
+        FROM json_populate_recordset(NULL::rating_change, :rows) AS start
+        JOIN rating_change AS later
+          ON (later.player_id, later.scope, later.scope_ref)
+             = (start.player_id, start.scope, start.scope_ref)
+         AND later.played_at >= start.played_at
+    )
+"""
+
+_DELETE_ENTRIES = """
+    DELETE FROM rating_change AS stored
+    USING json_populate_recordset(NULL::rating_change, :rows) AS removed
+    WHERE (stored.match_id, stored.scope) = (removed.match_id, removed.scope)
+"""
+
+_INSERT_ENTRIES = """
+    INSERT INTO rating_change SELECT * FROM json_populate_recordset(NULL::rating_change, :rows)
+"""
+
+_UPDATE_ENTRIES = """
+    UPDATE rating_change AS stored
+    SET rating_before = changed.ratings[stored.slot + 1],
+        delta = CASE WHEN stored.slot < 2 THEN changed.delta ELSE -changed.delta END
+    FROM jsonb_to_recordset(:rows) AS changed(match_id uuid, scope text, ratings int[], delta int)
+    WHERE (stored.match_id, stored.scope) = (changed.match_id, changed.scope)
+"""
+
+
+def load_match_entries(session: Session, match_ids: Collection[UUID]) -> list[LedgerEntry]:
+    return _load_entries(session, _LOAD_MATCH_ENTRIES, {"match_ids": list(match_ids)})
+
+
+def load_player_entries(session: Session, player_id: UUID) -> list[LedgerEntry]:
+    """Return the player's entries in the global and category scopes."""
+    return _load_entries(session, _LOAD_PLAYER_ENTRIES, {"player_id": player_id})
+
+
+def load_later_entries(
+    session: Session, start_times: Mapping[RatingKey, datetime]
+) -> list[LedgerEntry]:
+    """Return the entries of each player and scope from its start time onwards."""
+    rows = encode_rows(
+        {**key._asdict(), "played_at": start_time} for key, start_time in start_times.items()
+    )
+    return _load_entries(session, _LOAD_LATER_ENTRIES, {"rows": rows})
+
+
+def write_entries(session: Session, entries: Sequence[LedgerEntry]) -> None:
+    """Delete, insert or overwrite each entry according to its state."""
+    removed_rows = [
+        {"match_id": entry.order_key.match_id, "scope": entry.rating_keys[0].scope}
+        for entry in entries
+        if entry.state is EntryState.REMOVED
+    ]
+    added_rows = [
+        row for entry in entries if entry.state is EntryState.ADDED for row in _build_rows(entry)
+    ]
+    changed_rows = [
+        {
+            "match_id": entry.order_key.match_id,
+            "scope": entry.rating_keys[0].scope,
+            "ratings": entry.ratings_before,
+            "delta": entry.team_a_delta,
+        }
+        for entry in entries
+        if entry.state is EntryState.STORED
+    ]
+    if removed_rows:
+        session.execute(text(_DELETE_ENTRIES), {"rows": encode_rows(removed_rows)})
+    if added_rows:
+        session.execute(text(_INSERT_ENTRIES), {"rows": encode_rows(added_rows)})
+    if changed_rows:
+        session.execute(text(_UPDATE_ENTRIES), {"rows": encode_rows(changed_rows)})
+
+
+def _load_entries(
+    session: Session, selection: str, parameters: Mapping[str, object]
+) -> list[LedgerEntry]:
+    entries = []
+    for row in session.execute(text(selection + _SELECT_ENTRIES), parameters):
+        scope = RatingScope(row.scope)
+        entries.append(
+            LedgerEntry(
+                order_key=OrderKey(row.played_at, row.match_created_at, row.match_id),
+                rating_keys=[
+                    RatingKey(player_id, scope, row.scope_ref) for player_id in row.player_ids
+                ],
+                result=MatchResult(row.is_win, row.game_difference),
+                state=EntryState.STORED,
+                ratings_before=row.ratings,
+                team_a_delta=row.delta,
+            )
+        )
+    return entries
+
+
+def _build_rows(entry: LedgerEntry) -> Iterator[dict[str, object]]:
+    for slot, key in enumerate(entry.rating_keys):
+        yield {
+            **key._asdict(),
+            "match_id": entry.order_key.match_id,
+            "slot": slot,
+            "played_at": entry.order_key.played_at,
+            "match_created_at": entry.order_key.created_at,
+            "is_win": entry.result.is_team_a_winner == is_team_a_slot(slot),
+            "game_difference": get_slot_sign(slot) * entry.result.game_difference,
+            "rating_before": entry.ratings_before[slot],
+            "delta": get_slot_sign(slot) * entry.team_a_delta,
+        }

@@ -1,0 +1,132 @@
+"""Reads of current ratings, ranks and rating history."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select
+from sqlalchemy.orm import Session
+
+from remontada.ratings.elo import INITIAL_RATING
+from remontada.ratings.models import PlayerRating, RatingBucket, RatingChange
+from remontada.ratings.schemas import CategoryRating, RatingPoint
+from remontada.ratings.scopes import Category, RatingScope, ScopeKey
+
+# For a query that outer-joins PlayerRating with build_rating_join().
+RATING_OR_INITIAL = func.coalesce(PlayerRating.rating, INITIAL_RATING)
+
+
+class RankingPosition(NamedTuple):
+    rating: int
+    rank: int | None
+    ranked_player_count: int
+
+
+class PublicRatings(NamedTuple):
+    global_rating: int
+    category_ratings: list[CategoryRating]
+
+
+def build_rating_join(
+    scope_key: ScopeKey, player_id: SQLColumnExpression[UUID] | UUID
+) -> ColumnElement[bool]:
+    """True for the PlayerRating row of `player_id` in the scope."""
+    return and_(
+        PlayerRating.player_id == player_id,
+        PlayerRating.scope == scope_key.scope,
+        PlayerRating.scope_ref == scope_key.scope_ref,
+    )
+
+
+def load_ratings(
+    session: Session, scope_key: ScopeKey, player_ids: Collection[UUID]
+) -> dict[UUID, int]:
+    """Return the rating of every one of `player_ids` in the scope."""
+    rows = session.execute(
+        select(PlayerRating.player_id, PlayerRating.rating).where(
+            PlayerRating.player_id.in_(player_ids),
+            PlayerRating.scope == scope_key.scope,
+            PlayerRating.scope_ref == scope_key.scope_ref,
+        )
+    )
+    return dict.fromkeys(player_ids, INITIAL_RATING) | {
+        player_id: rating for player_id, rating in rows
+    }
+
+
+def load_public_ratings(
+    session: Session, player_ids: Collection[UUID]
+) -> dict[UUID, PublicRatings]:
+    """Return each player's global rating, and the categories in which they have played."""
+    rows = session.execute(
+        select(
+            PlayerRating.player_id,
+            PlayerRating.scope,
+            PlayerRating.scope_ref,
+            PlayerRating.rating,
+            PlayerRating.played,
+        )
+        .where(PlayerRating.player_id.in_(player_ids), PlayerRating.scope != RatingScope.SEASON)
+        .order_by(PlayerRating.scope_ref)
+    )
+    global_ratings = dict.fromkeys(player_ids, INITIAL_RATING)
+    category_ratings: dict[UUID, list[CategoryRating]] = defaultdict(list)
+    for player_id, scope, scope_ref, rating, played in rows:
+        if scope is RatingScope.GLOBAL:
+            global_ratings[player_id] = rating
+        else:
+            category_ratings[player_id].append(
+                CategoryRating(category=Category(scope_ref), rating=rating, played=played)
+            )
+    return {
+        player_id: PublicRatings(global_rating, category_ratings[player_id])
+        for player_id, global_rating in global_ratings.items()
+    }
+
+
+def get_ranking_position(session: Session, scope_key: ScopeKey, player_id: UUID) -> RankingPosition:
+    """Return the player's rating and rank among all players, in a global or category scope."""
+    own_row = select(PlayerRating.rating).where(build_rating_join(scope_key, player_id))
+    listed_rating = own_row.where(PlayerRating.is_listed).scalar_subquery()
+    player_count = func.sum(RatingBucket.player_count)
+    rating, is_listed, higher_count, total_count = session.execute(
+        select(
+            func.coalesce(own_row.scalar_subquery(), INITIAL_RATING),
+            listed_rating.is_not(None),
+            func.coalesce(player_count.filter(RatingBucket.rating > listed_rating), 0),
+            func.coalesce(player_count, 0),
+        ).where(
+            RatingBucket.scope == scope_key.scope, RatingBucket.scope_ref == scope_key.scope_ref
+        )
+    ).one()
+    return RankingPosition(rating, higher_count + 1 if is_listed else None, total_count)
+
+
+def list_rating_points(
+    session: Session, scope_key: ScopeKey, player_id: UUID, *, limit: int
+) -> list[RatingPoint]:
+    """Return the player's latest `limit` changes in the scope, oldest first."""
+    rows = session.execute(
+        select(
+            RatingChange.match_id,
+            RatingChange.played_at,
+            RatingChange.rating_before,
+            RatingChange.delta,
+        )
+        .where(
+            RatingChange.player_id == player_id,
+            RatingChange.scope == scope_key.scope,
+            RatingChange.scope_ref == scope_key.scope_ref,
+        )
+        .order_by(
+            RatingChange.played_at.desc(),
+            RatingChange.match_created_at.desc(),
+            RatingChange.match_id.desc(),
+        )
+        .limit(limit)
+    ).all()
+    return [
+        RatingPoint(match_id=match_id, played_at=played_at, rating=before + delta, delta=delta)
+        for match_id, played_at, before, delta in reversed(rows)
+    ]
