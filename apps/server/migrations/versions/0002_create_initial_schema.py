@@ -682,6 +682,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notification_actor_id"), "notification", ["actor_id"], unique=False)
     op.create_index(
+        op.f("ix_notification_created_at"), "notification", ["created_at"], unique=False
+    )
+    op.create_index(
         "ix_notification_email_due_at",
         "notification",
         ["email_due_at"],
@@ -789,6 +792,7 @@ def downgrade() -> None:
         table_name="notification",
         postgresql_where=sa.text("email_due_at IS NOT NULL"),
     )
+    op.drop_index(op.f("ix_notification_created_at"), table_name="notification")
     op.drop_index(op.f("ix_notification_actor_id"), table_name="notification")
     op.drop_table("notification")
     op.drop_index("ix_match_player_timeline", table_name="match_player")
