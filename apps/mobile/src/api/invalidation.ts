@@ -8,6 +8,7 @@ type LocalEventType =
   | "profile.changed"
   | "settings.changed"
   | "club.created"
+  | "notification.read"
   | "block.changed"
   | "history.changed";
 
@@ -93,6 +94,7 @@ const AFFECTED_QUERIES: Record<ChangeEventType, QueryOperationId[] | "all"> = {
     "listSeasons",
   ],
   "notification.created": ["getHome", "listNotifications"],
+  "notification.read": ["getHome", "listNotifications"],
   "reminder.schedule": ["listReminders"],
   "reminder.cancel": ["listReminders"],
   "settings.changed": ["listReminders"],

@@ -84,7 +84,9 @@ async function handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosR
 
   const result = await new Promise<MockResponse | null>((resolve) => {
     const handler = handlers.get(operation.id);
-    if (handler !== undefined) {
+    if (handler === undefined) {
+      setTimeout(() => resolve(null), config.timeout);
+    } else {
       resolve(handler(request));
     }
   });
@@ -105,7 +107,7 @@ async function handleRequest(config: InternalAxiosRequestConfig): Promise<AxiosR
   return response;
 }
 
-/** Replaces axios's transport. A request with no mocked response stays pending, as in a loading state. */
+/** Replaces axios's transport. A request with no mocked response stays pending until its timeout. */
 export const apiMock = {
   respond<Id extends OperationId>(operationId: Id, body: ResponseBody<Id>): void {
     handlers.set(operationId, () => ({ status: 200, data: body }));

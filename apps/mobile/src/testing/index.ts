@@ -1,4 +1,4 @@
 export { apiMock } from "./api-mock";
 export * from "./fixtures";
 export { createTestGateways } from "./gateways";
-export { advanceTime, getCurrentUrl, renderApp, setOnline } from "./render-app";
+export { advanceTime, getCurrentUrl, pressButton, renderApp, setOnline } from "./render-app";

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
-import { act, render } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { store as routerStore } from "expo-router/build/global-state/router-store";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
@@ -68,4 +68,11 @@ export async function setOnline(isOnline: boolean): Promise<void> {
 /** Returns the current route's path and query string. */
 export function getCurrentUrl(): string {
   return routerStore.getRouteInfo().pathnameWithParams;
+}
+
+/** Presses a button, then waits for the request or the overlay animation that it starts. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole("button", { name }));
+  await advanceTime(1);
+  await advanceTime(500);
 }

@@ -1,0 +1,64 @@
+import type { NotificationKind, NotificationView } from "@remontada/api-client";
+import { Avatar, type IconComponent, IconTile, ListRow, Pill, type Tone } from "@remontada/ui";
+import { useRouter } from "expo-router";
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import Bell from "lucide-react-native/icons/bell";
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Crown from "lucide-react-native/icons/crown";
+import Flag from "lucide-react-native/icons/flag";
+import Trophy from "lucide-react-native/icons/trophy";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useFormatters } from "../../hooks/use-formatters";
+import { getNotificationHref } from "./notification-href";
+
+const LEADING_SIZE = 40;
+
+/** The kinds whose text names no player. The others show their actor's avatar. */
+const TILES: Partial<Record<NotificationKind, { icon: IconComponent; tone: Tone }>> = {
+  match_confirmed: { icon: CircleCheck, tone: "success" },
+  match_cancelled: { icon: CalendarX, tone: "danger" },
+  match_reminder: { icon: AlarmClock, tone: "warning" },
+  league_approved: { icon: Trophy, tone: "success" },
+  admin_transferred: { icon: Crown, tone: "warning" },
+  season_started: { icon: Flag, tone: "accent" },
+  guest_claim_approved: { icon: Trophy, tone: "success" },
+  guest_claim_rejected: { icon: Trophy, tone: "neutral" },
+};
+
+interface NotificationRowProps {
+  notification: NotificationView;
+  isNew: boolean;
+}
+
+export function NotificationRow({ notification, isNew }: NotificationRowProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatRelativeTime } = useFormatters();
+  const { kind, actor, league, createdAt } = notification;
+  const href = getNotificationHref(notification);
+  const tile = TILES[kind];
+
+  return (
+    <ListRow
+      leading={
+        actor !== null && tile === undefined ? (
+          <Avatar person={actor} size={LEADING_SIZE} />
+        ) : (
+          <IconTile icon={Bell} {...tile} size={LEADING_SIZE} />
+        )
+      }
+      title={t(`notifications.kinds.${kind}`, {
+        actor: actor?.displayName ?? t("notifications.unknownActor"),
+      })}
+      titleLineCount={4}
+      subtitle={[formatRelativeTime(createdAt), league?.name].filter(Boolean).join(" · ")}
+      trailing={isNew && <Pill tone="accent" label={t("notifications.unread")} />}
+      hasChevron={href !== null && !isNew}
+      isHighlighted={isNew}
+      onPress={href === null ? undefined : () => router.navigate(href)}
+    />
+  );
+}
