@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI
 
+from remontada.accounts.deletion_router import router as deletion_router
 from remontada.accounts.profile_router import router as profile_router
 from remontada.accounts.session_router import router as session_router
 from remontada.auth.app_link_router import router as app_link_router
@@ -17,10 +18,22 @@ from remontada.core.health import router as health_router
 from remontada.core.logging import RequestLogMiddleware
 from remontada.core.openapi import ApiApplication
 from remontada.core.settings import Settings
+from remontada.emails.router import router as emails_router
+from remontada.exports.router import router as exports_router
+from remontada.friendships.router import router as friendships_router
 from remontada.gateways.protocols import Gateways, GatewayUnavailableError
+from remontada.guests.router import router as guests_router
 from remontada.home.router import router as home_router
+from remontada.imports.router import router as imports_router
+from remontada.league_admin.router import router as league_admin_router
+from remontada.leagues.router import router as leagues_router
 from remontada.matches.router import router as matches_router
+from remontada.moderation.router import router as moderation_router
+from remontada.notification_feed.router import router as notification_feed_router
+from remontada.notifications.router import router as notifications_router
+from remontada.notifications.router import webhooks
 from remontada.rankings.router import router as rankings_router
+from remontada.scheduling.router import router as scheduling_router
 from remontada.stats.router import router as stats_router
 
 # The first match wins, so /players/me must precede /players/{player_id}.
@@ -30,11 +43,23 @@ ROUTERS: list[APIRouter] = [
     callback_router,
     app_link_router,
     profile_router,
+    deletion_router,
+    exports_router,
     clubs_router,
+    leagues_router,
+    league_admin_router,
+    friendships_router,
+    scheduling_router,
+    notification_feed_router,
+    notifications_router,
+    emails_router,
     matches_router,
     rankings_router,
     stats_router,
     home_router,
+    guests_router,
+    imports_router,
+    moderation_router,
 ]
 
 
@@ -51,6 +76,7 @@ def create_api() -> FastAPI:
         version="1.0.0",
         docs=None,
         lifespan=manage_engine,
+        webhooks=webhooks,
         generate_unique_id_function=lambda route: route.name,
         responses=declare_errors(InvalidSessionError, InvalidInputError, ServiceUnavailableError),
     )

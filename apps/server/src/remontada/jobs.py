@@ -8,8 +8,10 @@ from celery import Celery, signals
 from remontada.auth.cleanup import run_expired_row_cleanup
 from remontada.core.database import SessionFactory, create_database_engine, create_session_factory
 from remontada.core.settings import Settings
+from remontada.emails.jobs import run_reminders_and_emails
 from remontada.gateways.protocols import Gateways
 from remontada.matches.jobs import run_auto_confirmation
+from remontada.notifications.jobs import run_notification_cleanup
 from remontada.players.photos import run_photo_deletion
 
 Job = Callable[[SessionFactory, Settings, Gateways], object]
@@ -18,6 +20,8 @@ Job = Callable[[SessionFactory, Settings, Gateways], object]
 JOBS: list[Job] = [
     run_expired_row_cleanup,
     run_photo_deletion,
+    run_reminders_and_emails,
+    run_notification_cleanup,
     run_auto_confirmation,
 ]
 

@@ -27,7 +27,7 @@ class LeagueLock(Enum):
 
 
 def build_member_filter(
-    league_id: SQLColumnExpression[UUID | None] | UUID, player_id: UUID
+    league_id: SQLColumnExpression[UUID | None] | UUID, player_id: SQLColumnExpression[UUID] | UUID
 ) -> ColumnElement[bool]:
     """True where `player_id` is an active member of `league_id`."""
     # The alias keeps the subquery independent of a Membership in the enclosing query.
@@ -39,7 +39,7 @@ def build_member_filter(
     )
 
 
-def build_league_visible_filter(player_id: UUID) -> ColumnElement[bool]:
+def build_league_visible_filter(player_id: SQLColumnExpression[UUID] | UUID) -> ColumnElement[bool]:
     """True for the League rows whose name, standings and results `player_id` may see."""
     return and_(
         League.deleted_at.is_(None),

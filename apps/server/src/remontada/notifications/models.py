@@ -54,7 +54,7 @@ class Notification(Base):
         ForeignKey("match.id", ondelete="CASCADE"), index=True
     )
     league_id: Mapped[UUID | None] = mapped_column(ForeignKey("league.id"), index=True)
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
     read_at: Mapped[datetime | None]
     # Cleared when the notification is read or its email is queued.
     email_due_at: Mapped[datetime | None]

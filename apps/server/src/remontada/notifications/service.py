@@ -11,15 +11,12 @@ from remontada.notifications.models import Notification, NotificationKind
 from remontada.players.models import Player, PlayerKind
 
 UNREAD_EMAIL_DELAY = timedelta(minutes=30)
-
-# A notification of these kinds is emailed if it is still unread after the delay.
-EMAIL_DELAYS = {
-    NotificationKind.MATCH_PENDING: UNREAD_EMAIL_DELAY,
-    NotificationKind.MATCH_INVITATION: UNREAD_EMAIL_DELAY,
-    NotificationKind.MATCH_CHANGED: UNREAD_EMAIL_DELAY,
-    NotificationKind.MATCH_CANCELLED: UNREAD_EMAIL_DELAY,
-    NotificationKind.MATCH_REPLACED: UNREAD_EMAIL_DELAY,
-    NotificationKind.MATCH_REMINDER: timedelta(0),
+EMAILED_KINDS = {
+    NotificationKind.MATCH_PENDING,
+    NotificationKind.MATCH_INVITATION,
+    NotificationKind.MATCH_CHANGED,
+    NotificationKind.MATCH_CANCELLED,
+    NotificationKind.MATCH_REPLACED,
 }
 
 
@@ -31,8 +28,13 @@ def create_notifications(
     actor_id: UUID | None = None,
     match_id: UUID | None = None,
     league_id: UUID | None = None,
+    email_delay: timedelta | None = None,
 ) -> None:
-    """Notify each of `recipient_ids` that has an account, except `actor_id`."""
+    """Notify each of `recipient_ids` that has an account, except `actor_id`.
+
+    A notification that is still unread after `email_delay` is emailed. The default depends on
+    `kind`.
+    """
     account_ids = session.scalars(
         select(Player.id).where(
             Player.id.in_(set(recipient_ids) - {actor_id}), Player.kind == PlayerKind.ACCOUNT
@@ -41,13 +43,15 @@ def create_notifications(
     if not account_ids:
         return
     now = get_current_time()
+    if email_delay is None and kind in EMAILED_KINDS:
+        email_delay = UNREAD_EMAIL_DELAY
     shared_values = {
         "kind": kind,
         "actor_id": actor_id,
         "match_id": match_id,
         "league_id": league_id,
         "created_at": now,
-        "email_due_at": now + EMAIL_DELAYS[kind] if kind in EMAIL_DELAYS else None,
+        "email_due_at": None if email_delay is None else now + email_delay,
     }
     session.execute(
         insert(Notification),
@@ -59,6 +63,7 @@ def create_notifications(
 def resolve_notifications(
     session: Session,
     *,
+    notification_ids: Collection[UUID] | None = None,
     kinds: Collection[NotificationKind] | None = None,
     recipient_ids: Collection[UUID] | None = None,
     actor_id: UUID | None = None,
@@ -67,6 +72,8 @@ def resolve_notifications(
 ) -> None:
     """Mark the notifications that match every given filter as read, which cancels their email."""
     statement = update(Notification).where(Notification.read_at.is_(None))
+    if notification_ids is not None:
+        statement = statement.where(Notification.id.in_(notification_ids))
     if kinds is not None:
         statement = statement.where(Notification.kind.in_(kinds))
     if recipient_ids is not None:

@@ -47,3 +47,8 @@ def erase_queued_emails(session: Session, *, player_id: UUID) -> None:
             or_(QueuedEmail.recipient_id == player_id, QueuedEmail.actor_id == player_id)
         )
     )
+
+
+def discard_unsubscribed_emails(session: Session, *, unsubscribe_url: str) -> None:
+    """Delete the unsent mail that `unsubscribe_url` applies to."""
+    session.execute(delete(QueuedEmail).where(QueuedEmail.unsubscribe_url == unsubscribe_url))
