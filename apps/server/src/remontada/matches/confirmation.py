@@ -92,7 +92,7 @@ def count_result(
 
 
 def reverse_result(session: Session, match: Match) -> None:
-    """Undo the confirmation of `match`. The caller holds the rating lock and sets the new status."""
+    """Undo the confirmation. The caller holds the rating lock and sets the new status."""
     remove_matches(session, [match.id])
     match.counted_scopes = []
     match.confirmed_at = None

@@ -14,7 +14,7 @@ from remontada.ratings.lock import acquire_rating_lock
 
 
 def run_auto_confirmation(
-    session_factory: SessionFactory, settings: Settings, gateways: Gateways
+    session_factory: SessionFactory, _settings: Settings, _gateways: Gateways
 ) -> None:
     """Confirm every pending result whose deadline has passed.
 

@@ -97,7 +97,7 @@ def find_opponent_ids(player_ids: Sequence[UUID], logger_id: UUID | None) -> lis
 
 
 def find_answer_error(access: MatchAccess) -> ApiError | None:
-    """Return why the player can neither confirm nor dispute the match, whatever its result's state."""
+    """Return why the player can neither confirm nor dispute the match."""
     if access.match.status is MatchStatus.SCHEDULED:
         return errors.MatchWithoutResultError()
     if not access.is_opponent:

@@ -103,8 +103,8 @@ def _build_views(
     session, viewer_id = context.session, context.player_id
     parameters = {"match_ids": [match.id for match in matches], "viewer_id": viewer_id}
     surroundings_by_id = {
-        match_id: _Surroundings(*columns)
-        for match_id, *columns in session.execute(_SURROUNDINGS_QUERY, parameters)
+        row[0]: _Surroundings._make(row[1:])
+        for row in session.execute(_SURROUNDINGS_QUERY, parameters)
     }
     lineups: dict[UUID, list[MatchPlayer]] = defaultdict(list)
     player_ids = {match.organiser_id for match in matches}

@@ -87,7 +87,7 @@ def list_all_players(
     viewer = session.execute(_VIEWER_QUERY, parameters).one()
     lowest_rating = min(row.rating for row in [*rows, viewer])
     buckets = session.execute(_RANKS_QUERY, {**parameters, "lowest_rating": lowest_rating})
-    ranks = {rating: rank for rating, rank in buckets}
+    ranks = dict(buckets.all())
     return RankingPage(
         items=[_build_row(row, ranks[row.rating], context.locale) for row in rows],
         next_cursor=next_cursor,

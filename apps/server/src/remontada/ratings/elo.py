@@ -1,4 +1,4 @@
-"""The rating formula. It has no I/O; the app's offline estimate is tested against the same cases."""
+"""The rating formula. The app's offline estimate is tested against the same cases."""
 
 import math
 from collections.abc import Sequence
@@ -34,9 +34,7 @@ def get_slot_sign(slot: int) -> int:
 
 def calculate_team_ratings(slot_ratings: Sequence[int]) -> tuple[float, float]:
     """Return the unrounded mean ratings of team A and team B."""
-    return sum(slot_ratings[:TEAM_SIZE]) / TEAM_SIZE, sum(
-        slot_ratings[TEAM_SIZE:]
-    ) / TEAM_SIZE
+    return sum(slot_ratings[:TEAM_SIZE]) / TEAM_SIZE, sum(slot_ratings[TEAM_SIZE:]) / TEAM_SIZE
 
 
 def calculate_win_chance(slot_ratings: Sequence[int]) -> float:
@@ -54,9 +52,7 @@ def calculate_team_a_delta(slot_ratings: Sequence[int], result: MatchResult) -> 
     """Return the rating change of each player of team A. Team B's is the negation."""
     actual_score = 1 if result.is_team_a_winner else 0
     multiplier = calculate_margin_multiplier(result.game_difference)
-    exact_delta = (
-        K_FACTOR * multiplier * (actual_score - calculate_win_chance(slot_ratings))
-    )
+    exact_delta = K_FACTOR * multiplier * (actual_score - calculate_win_chance(slot_ratings))
     return round_half_away_from_zero(exact_delta)
 
 

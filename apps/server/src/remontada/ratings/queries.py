@@ -50,9 +50,7 @@ def load_ratings(
             PlayerRating.scope_ref == scope_key.scope_ref,
         )
     )
-    return dict.fromkeys(player_ids, INITIAL_RATING) | {
-        player_id: rating for player_id, rating in rows
-    }
+    return dict.fromkeys(player_ids, INITIAL_RATING) | dict(rows.all())
 
 
 def load_public_ratings(

@@ -106,9 +106,10 @@ def unlist_player(session: Session, player_id: UUID) -> None:
         .values(is_listed=False)
         .returning(PlayerRating.scope, PlayerRating.scope_ref, PlayerRating.rating)
     )
-    _add_bucket_changes(
-        session, Counter({(scope, scope_ref, rating): -1 for scope, scope_ref, rating in rows})
-    )
+    bucket_changes: _BucketChanges = Counter()
+    for scope, scope_ref, rating in rows:
+        bucket_changes[scope, scope_ref, rating] -= 1
+    _add_bucket_changes(session, bucket_changes)
 
 
 def _add_bucket_changes(session: Session, bucket_changes: _BucketChanges) -> None:
