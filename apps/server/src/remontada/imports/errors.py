@@ -2,15 +2,6 @@ from remontada.core.errors import ApiError
 from remontada.core.localization import LocalizedText
 
 
-class ImportFileTooLargeError(ApiError):
-    status_code = 413
-    code = "import_file_too_large"
-    message = LocalizedText(
-        en="The file is larger than {limit} MB. Split it, for example by season.",
-        es="El archivo ocupa más de {limit} MB. Divídelo, por ejemplo por temporadas.",
-    )
-
-
 class WorkbookTooLargeError(ApiError):
     status_code = 413
     code = "import_workbook_too_large"
