@@ -21,7 +21,9 @@ from tests.support.gateways import MemoryMailGateway, MemoryStorageGateway, Reco
 from tests.support.players import register_player
 
 # Modules in tests/support that define fixtures.
-pytest_plugins = []
+pytest_plugins = [
+    "tests.support.leagues",
+]
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
