@@ -38,9 +38,12 @@ def drop_database(database_url: str) -> None:
     run_database_statement(database_url, "DROP DATABASE IF EXISTS {} WITH (FORCE)")
 
 
-def migrate_database(database_url: str) -> None:
-    config = Config(
+def create_alembic_config(database_url: str) -> Config:
+    return Config(
         toml_file=REPOSITORY_DIRECTORY / "apps/server/pyproject.toml",
         attributes={"database_url": database_url},
     )
-    command.upgrade(config, "head")
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(create_alembic_config(database_url), "head")

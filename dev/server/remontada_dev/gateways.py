@@ -1,5 +1,6 @@
 import re
 from email.message import EmailMessage
+from email.policy import SMTP
 from pathlib import Path
 from uuid import uuid4
 
@@ -17,6 +18,9 @@ from remontada_dev.settings import DevelopmentSettings
 
 NAME_PREFIX = "dev:"
 FIXED_PLAYER_NAME = "Fixed player"
+
+# At the default line length, a long List-Unsubscribe URL would be encoded and stop being a link.
+MAIL_POLICY = SMTP.clone(max_line_length=998)
 
 
 class FakeIdentityGateway:
@@ -55,7 +59,7 @@ class DirectoryMailGateway:
         self.directory = directory
 
     def send_email(self, email: OutgoingEmail) -> None:
-        message = EmailMessage()
+        message = EmailMessage(MAIL_POLICY)
         message["From"] = "Remontada <no-reply@remontada.example>"
         message["To"] = email.recipient
         message["Subject"] = email.subject

@@ -22,16 +22,18 @@ class SessionClaims:
     session_id: UUID
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+
+
 def encode_token(claims: SessionClaims, settings: Settings, **registered_claims: object) -> str:
     payload = {"sub": str(claims.player_id), "sid": str(claims.session_id), **registered_claims}
-    return jwt.encode(payload, settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(settings))
 
 
 def decode_token(token: str, settings: Settings, audience: str) -> SessionClaims:
     try:
-        payload = jwt.decode(
-            token, settings.secret_key.get_secret_value(), [ALGORITHM], audience=audience
-        )
+        payload = jwt.decode(token, load_signing_key(settings), audience=audience)
     except jwt.InvalidTokenError as error:
         raise InvalidSessionError from error
     return SessionClaims(player_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))

@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import ClassVar
 
 from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
@@ -21,7 +22,7 @@ class Base(DeclarativeBase):
             "ck": "ck_%(table_name)s_%(constraint_name)s",
         }
     )
-    type_annotation_map = {
+    type_annotation_map: ClassVar = {
         str: Text(),
         datetime: DateTime(timezone=True),
         StrEnum: Enum(

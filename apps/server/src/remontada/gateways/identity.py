@@ -121,8 +121,7 @@ class OpenIdGateway:
         }
         client_secret = jwt.encode(
             claims,
-            self.settings.apple_private_key.get_secret_value(),
-            algorithm="ES256",
+            jwt.Key.load(self.settings.apple_private_key.get_secret_value(), "ES256"),
             headers={"kid": self.settings.apple_key_id},
         )
         return {"client_id": self.settings.apple_client_id, "client_secret": client_secret}
