@@ -1,6 +1,7 @@
 import { useIsRestoring } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
+import { MatchQueueSender } from "../features/match-queue/match-queue-sender";
 import { RealtimeSync } from "../features/realtime/realtime-sync";
 import { DeviceSettingsSync } from "../features/settings/device-settings-sync";
 
@@ -12,6 +13,7 @@ export function AccountServices(): ReactElement | null {
   return (
     <>
       <RealtimeSync />
+      <MatchQueueSender />
       <DeviceSettingsSync />
     </>
   );

@@ -1,0 +1,1 @@
+export { LogMatchScreen as default } from "../../../features/log-match/log-match-screen";

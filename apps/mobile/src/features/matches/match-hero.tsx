@@ -1,0 +1,76 @@
+import type { MatchView, PlayerSummary } from "@remontada/api-client";
+import {
+  AvatarStack,
+  HeroCard,
+  SpokenSummary,
+  Text,
+  useIsNarrow,
+  XStack,
+  YStack,
+} from "@remontada/ui";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { formatTeamName } from "../../format/names";
+import { useFormatters } from "../../hooks/use-formatters";
+import { formatSet } from "./match-score";
+import { MatchStatusPill } from "./match-status-pill";
+import { formatResultSummary, getOppositeSide, getTeam } from "./match-teams";
+import { useMatchCaptions } from "./use-match-captions";
+
+function HeroTeam({ players }: { players: PlayerSummary[] }): ReactElement {
+  return (
+    <YStack flex={1} gap={6} alignItems="center">
+      <AvatarStack people={players} size={44} background="hero" />
+      <Text variant="label" color="$onHero" textAlign="center" numberOfLines={2}>
+        {formatTeamName(players)}
+      </Text>
+    </YStack>
+  );
+}
+
+/** The score, with the winners first. */
+export function MatchHero({ match }: { match: MatchView }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime, formatDay } = useFormatters();
+  const { contextName } = useMatchCaptions(match);
+  const scoreSize = useIsNarrow() && match.sets.length === 3 ? 32 : 42;
+  const winner = match.winner ?? "A";
+  // A spreadsheet gives the day but not the time.
+  const formatPlayedAt = match.isImported ? formatDay : formatDateTime;
+  const details = [contextName, match.playedAt && formatPlayedAt(match.playedAt), match.club?.name];
+
+  return (
+    <HeroCard courtLines="centered" paddingHorizontal={16} gap={12}>
+      <XStack justifyContent="center">
+        <MatchStatusPill match={match} />
+      </XStack>
+      <SpokenSummary label={formatResultSummary(t, match)} style={{ gap: 12 }}>
+        <XStack justifyContent="center" flexWrap="wrap" columnGap={20}>
+          {match.sets.map((set, setIndex) => (
+            <Text
+              key={setIndex}
+              variant="display"
+              fontSize={scoreSize}
+              lineHeight={48}
+              color="$onHero"
+              maxFontSizeMultiplier={1.2}
+            >
+              {formatSet(set, winner)}
+            </Text>
+          ))}
+        </XStack>
+        <XStack gap={8}>
+          <HeroTeam players={getTeam(match, winner)} />
+          <Text variant="caption" color="$onHeroMuted" marginTop={22}>
+            {t("matches.beat")}
+          </Text>
+          <HeroTeam players={getTeam(match, getOppositeSide(winner))} />
+        </XStack>
+      </SpokenSummary>
+      <Text variant="caption" color="$onHeroMuted" textAlign="center">
+        {details.filter(Boolean).join(" · ")}
+      </Text>
+    </HeroCard>
+  );
+}

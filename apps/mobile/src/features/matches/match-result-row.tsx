@@ -1,0 +1,51 @@
+import type { MatchView } from "@remontada/api-client";
+import { DeltaPill, SpokenSummary, Text, Touchable, XStack, YStack } from "@remontada/ui";
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { formatDelta } from "../../format/numbers";
+import { useFormatters } from "../../hooks/use-formatters";
+import { MatchScoreRows } from "./match-score-rows";
+import { MatchStatusPill } from "./match-status-pill";
+import { StatusLine } from "./status-line";
+import { useMatchCaptions } from "./use-match-captions";
+
+/** A result that opens its match. It has no frame: place it in a `ListGroup` or a `Card`. */
+export function MatchResultRow({ match }: { match: MatchView }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatDay } = useFormatters();
+  const { contextName, deadline, waitingFor } = useMatchCaptions(match);
+  const description =
+    match.playedAt === null ? contextName : `${formatDay(match.playedAt)} · ${contextName}`;
+
+  return (
+    <Touchable onPress={() => router.push(`/matches/${match.id}`)}>
+      <YStack paddingHorizontal={16} paddingVertical={14} gap={8}>
+        {match.status === "confirmed" ? (
+          <XStack gap={10} alignItems="center">
+            <Text variant="caption" color="$muted" flex={1} numberOfLines={1}>
+              {description}
+            </Text>
+            {match.viewerDelta !== null && (
+              <SpokenSummary
+                label={t("matches.ratingChange", { delta: formatDelta(match.viewerDelta) })}
+              >
+                <DeltaPill delta={match.viewerDelta} />
+              </SpokenSummary>
+            )}
+          </XStack>
+        ) : (
+          <StatusLine pill={<MatchStatusPill match={match} />} caption={deadline ?? description} />
+        )}
+        <MatchScoreRows result={match} />
+        {waitingFor !== null && (
+          <Text variant="caption" color="$muted">
+            {waitingFor}
+          </Text>
+        )}
+      </YStack>
+    </Touchable>
+  );
+}
