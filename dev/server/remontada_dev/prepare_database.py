@@ -5,8 +5,14 @@ from argparse import ArgumentParser
 
 from sqlalchemy.exc import OperationalError
 
-from remontada.core.database import parse_database_url
+from remontada.core.database import (
+    create_database_engine,
+    create_session_factory,
+    parse_database_url,
+)
 from remontada_dev.database import create_database, drop_database, migrate_database
+from remontada_dev.demo.scenario import load_demo_data
+from remontada_dev.gateways import create_fake_gateways
 from remontada_dev.settings import DevelopmentSettings
 
 
@@ -29,6 +35,10 @@ def prepare_database() -> None:
             "Start it, or set DATABASE_URL to a server where you can create databases."
         )
     migrate_database(settings.database_url)
+    if not arguments.no_demo_data:
+        # One transaction, so that an interrupted load leaves the database empty.
+        with create_session_factory(create_database_engine(settings)).begin() as session:
+            load_demo_data(session, settings, create_fake_gateways(settings))
 
 
 if __name__ == "__main__":
