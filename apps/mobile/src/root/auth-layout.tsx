@@ -5,13 +5,13 @@ import { type ReactElement, useState } from "react";
 import { createQueryClient } from "../api/query-client";
 import { useSessionStore } from "../stores/session";
 
-/** Shows Sign in, then Profile setup, then opens the pending deep link or Home. */
+/** Shows Sign in, then Profile setup, then Home. */
 export function AuthLayout(): ReactElement {
-  const { session, pendingHref } = useSessionStore();
+  const session = useSessionStore((state) => state.session);
   const [queryClient] = useState(createQueryClient);
 
   if (session?.isProfileComplete) {
-    return <Redirect href={pendingHref ?? "/"} withAnchor />;
+    return <Redirect href="/" />;
   }
   return (
     <QueryClientProvider client={queryClient}>

@@ -27,13 +27,28 @@ function SignInRedirect({ isDeepLink }: { isDeepLink: boolean }): null {
 
   useFocusEffect(
     useCallback(() => {
-      if (isDeepLink) {
+      if (isDeepLink && href !== "/") {
         setPendingHref(href);
       }
       // A link that arrives on Sign in returns to that screen instead of stacking a second one.
       router.dismissTo("/sign-in");
     }, [href, isDeepLink, router]),
   );
+
+  return null;
+}
+
+/** Opens the deep link that preceded sign-in, above Home. */
+function PendingLinkOpener(): null {
+  const router = useRouter();
+  const pendingHref = useSessionStore((state) => state.pendingHref);
+
+  useEffect(() => {
+    if (pendingHref !== null) {
+      setPendingHref(null);
+      router.navigate(pendingHref);
+    }
+  }, [pendingHref, router]);
 
   return null;
 }
@@ -46,18 +61,13 @@ export function SignedInLayout(): ReactElement {
   // After a sign-out the current route is the previous player's, and is not reopened.
   const [isDeepLink] = useState(playerId === null);
 
-  useEffect(() => {
-    if (playerId !== null) {
-      setPendingHref(null);
-    }
-  }, [playerId]);
-
   if (playerId === null) {
     return <SignInRedirect isDeepLink={isDeepLink} />;
   }
   return (
     <AccountProvider key={playerId} playerId={playerId}>
       <Stack screenOptions={getScreenOptions} />
+      <PendingLinkOpener />
       <AccountServices />
     </AccountProvider>
   );

@@ -4,17 +4,14 @@ import {
   createClubMutation,
   listClubsInfiniteOptions,
 } from "@remontada/api-client";
-import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 
-import { CURSOR_PAGINATION } from "../../api/pagination";
 import type { ApiMutation, PaginatedQuery } from "../../api/query-types";
 import { useApiMutation } from "../../api/use-api-mutation";
+import { usePaginatedQuery } from "../../api/use-paginated-query";
 
 export function useClubSearch(query: string): PaginatedQuery<ClubSummary> {
-  return useInfiniteQuery({
-    ...listClubsInfiniteOptions({ query: { query } }),
-    ...CURSOR_PAGINATION,
-    placeholderData: keepPreviousData,
+  return usePaginatedQuery(listClubsInfiniteOptions({ query: { query } }), {
+    keepsPreviousData: true,
   });
 }
 

@@ -3,13 +3,13 @@ import {
   markNotificationsReadMutation,
   type NotificationView,
 } from "@remontada/api-client";
-import { useInfiniteQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 
-import { CURSOR_PAGINATION, getPageItems } from "../../api/pagination";
+import { getPageItems } from "../../api/pagination";
 import type { PaginatedQuery } from "../../api/query-types";
 import { useApiMutation } from "../../api/use-api-mutation";
+import { usePaginatedQuery } from "../../api/use-paginated-query";
 import { useIsOnline } from "../../hooks/use-is-online";
 
 interface NotificationFeed {
@@ -20,7 +20,7 @@ interface NotificationFeed {
 
 /** Loads the notifications, and marks them as read while their screen is visible. */
 export function useNotificationFeed(): NotificationFeed {
-  const query = useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...CURSOR_PAGINATION });
+  const query = usePaginatedQuery(listNotificationsInfiniteOptions());
   const { mutate: markRead } = useApiMutation(markNotificationsReadMutation(), {
     getEvent: () => ({ type: "notification.read" }),
     showsErrorToast: false,
@@ -40,7 +40,7 @@ export function useNotificationFeed(): NotificationFeed {
   const latestUnreadId = unreadIds[0];
   useEffect(() => {
     if (latestUnreadId !== undefined && isOnline && isFocused) {
-      markRead({});
+      markRead({ body: {} });
     }
   }, [latestUnreadId, isOnline, isFocused, markRead]);
 

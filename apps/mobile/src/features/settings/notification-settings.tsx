@@ -56,7 +56,7 @@ export function NotificationSettings({ player }: { player: OwnPlayer }): ReactEl
           label={t("settings.leadTime")}
           options={LEAD_TIMES.map((minutes) => ({
             value: String(minutes),
-            label: t(`settings.leadTimes.${minutes}`),
+            label: t(`settings.leadTimes.minutes${minutes}`),
           }))}
           value={String(reminderMinutes)}
           isDisabled={!notificationsEnabled}

@@ -5,15 +5,14 @@ import {
   unblockPlayerMutation,
 } from "@remontada/api-client";
 import { showToast } from "@remontada/ui";
-import { useInfiniteQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { CURSOR_PAGINATION } from "../../api/pagination";
 import type { ApiMutation, PaginatedQuery } from "../../api/query-types";
 import { useApiMutation } from "../../api/use-api-mutation";
+import { usePaginatedQuery } from "../../api/use-paginated-query";
 
 export function useBlockedPlayers(): PaginatedQuery<PlayerSummary> {
-  return useInfiniteQuery({ ...listBlocksInfiniteOptions(), ...CURSOR_PAGINATION });
+  return usePaginatedQuery(listBlocksInfiniteOptions());
 }
 
 export function useUnblockPlayer(displayName: string): ApiMutation<void, UnblockPlayerData> {

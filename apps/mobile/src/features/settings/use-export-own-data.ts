@@ -9,10 +9,11 @@ export function useExportOwnData(): UseMutationResult<void, Error, void> {
 
   async function shareOwnData(): Promise<void> {
     const { data } = await exportOwnData();
+    // axios strips the byte order mark, which Excel needs to read the file as UTF-8.
     await share.shareTextFile({
       fileName: "remontada-data.csv",
       mimeType: "text/csv",
-      content: data,
+      content: `\uFEFF${data}`,
     });
   }
 

@@ -11,7 +11,11 @@ export const settings = {
   remindersDenied: "Notifications are off in your phone’s settings",
   openSystemSettings: "Turn on",
   leadTime: "Remind me",
-  leadTimes: { 15: "15 minutes before", 60: "1 hour before", 1440: "1 day before" },
+  leadTimes: {
+    minutes15: "15 minutes before",
+    minutes60: "1 hour before",
+    minutes1440: "1 day before",
+  },
   email: "Email",
   emailHint: "Results and invitations you haven’t seen, sent to {{email}}",
   privacy: "Privacy",

@@ -13,7 +13,11 @@ export const settings: typeof english = {
   remindersDenied: "Las notificaciones están desactivadas en los ajustes del móvil",
   openSystemSettings: "Activar",
   leadTime: "Avisarme",
-  leadTimes: { 15: "15 minutos antes", 60: "1 hora antes", 1440: "1 día antes" },
+  leadTimes: {
+    minutes15: "15 minutos antes",
+    minutes60: "1 hora antes",
+    minutes1440: "1 día antes",
+  },
   email: "Correo electrónico",
   emailHint: "Resultados e invitaciones que no hayas visto, a {{email}}",
   privacy: "Privacidad",

@@ -1,0 +1,26 @@
+import { useCallback, useState } from "react";
+import type { FlatListProps, ViewToken } from "react-native";
+
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
+
+interface RowVisibility<Item> {
+  /** False until the list has measured its rows. */
+  isOffScreen: boolean;
+  /** Spread on the list. */
+  listProps: Pick<FlatListProps<Item>, "onViewableItemsChanged" | "viewabilityConfig">;
+}
+
+/** Tracks whether the list row with `rowKey` is out of view, also when its page is not loaded. */
+export function useRowVisibility<Item>(rowKey: string): RowVisibility<Item> {
+  const [isOffScreen, setIsOffScreen] = useState(false);
+  const onViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Item>[] }) =>
+      setIsOffScreen(!viewableItems.some(({ key }) => key === rowKey)),
+    [rowKey],
+  );
+
+  return {
+    isOffScreen,
+    listProps: { onViewableItemsChanged, viewabilityConfig: VIEWABILITY_CONFIG },
+  };
+}
