@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { MatchQueueSender } from "../features/match-queue/match-queue-sender";
 import { RealtimeSync } from "../features/realtime/realtime-sync";
+import { ReminderSync } from "../features/reminders/reminder-sync";
 import { DeviceSettingsSync } from "../features/settings/device-settings-sync";
 
 /** Background work that runs while a player is signed in. */
@@ -13,6 +14,7 @@ export function AccountServices(): ReactElement | null {
   return (
     <>
       <RealtimeSync />
+      <ReminderSync />
       <MatchQueueSender />
       <DeviceSettingsSync />
     </>

@@ -1,0 +1,1 @@
+export { ScheduleMatchScreen as default } from "../../../features/schedule/schedule-match-screen";

@@ -1,0 +1,98 @@
+import type { schedule as english } from "../en/schedule";
+
+export const schedule: typeof english = {
+  tabs: { schedule: "Calendario", results: "Resultados" },
+  scheduleMatch: "Programar partido",
+  nextMatch: "Próximo partido",
+  list: {
+    loadError: "No hemos podido cargar el calendario",
+    emptyTitle: "No hay partidos a la vista",
+    emptyAction: "Programar un partido",
+    emptyMessage: "Elige un día y un club, y nosotros invitamos al resto.",
+  },
+  sections: {
+    thisWeek: "Esta semana",
+    awaitingResult: "Falta el resultado",
+    nextWeek: "La semana que viene",
+    later: "Más adelante",
+  },
+  invitedBy: "Te invita {{name}}",
+  attendance: {
+    complete: "Pista completa",
+    open_one: "{{count}} plaza libre",
+    open_other: "{{count}} plazas libres",
+    unanswered_one: "{{count}} sin responder",
+    unanswered_other: "{{count}} sin responder",
+  },
+  responses: {
+    organiser: "Organiza",
+    accepted: "Juega",
+    invited: "Pendiente",
+    declined: "No puede",
+  },
+  actions: {
+    accept: "Me apunto",
+    decline: "No puedo",
+    takeSlot: "Ocupar la plaza",
+    addScore: "Anotar",
+    addToCalendar: "Añadir al calendario del móvil",
+    edit: "Cambiar hora, club o jugadores",
+    repeat: "Repetir la semana que viene",
+    withdraw: "Ya no puedo jugar",
+    cancel: "Cancelar partido",
+  },
+  toasts: {
+    scheduled: "Partido programado. Invitaciones enviadas",
+    updated: "Partido actualizado",
+    accepted: "Te has apuntado",
+    declined: "Avisaremos a quien lo organiza",
+    cancelled: "Partido cancelado",
+    calendarSaved: "Añadido a tu calendario",
+    calendarFailed:
+      "No hemos podido abrir tu calendario. Comprueba que tienes una app de calendario.",
+  },
+  detail: {
+    players: "Jugadores",
+    openSlot: "Plaza libre",
+    versus: "vs",
+    starts: "Empieza {{time}}",
+  },
+  declineDialog: {
+    title: "¿Dejas tu plaza?",
+    message: "Avisaremos a quien lo organiza y otra persona podrá ocuparla.",
+    confirm: "Dejar la plaza",
+    keep: "Mantener mi plaza",
+  },
+  cancelDialog: {
+    title: "¿Cancelar este partido?",
+    message:
+      "Avisaremos al resto de jugadores y quitaremos sus recordatorios. No se puede deshacer.",
+    keep: "Mantener partido",
+  },
+  calendarEvent: { title: "Pádel · {{name}}" },
+  form: {
+    editTitle: "Editar partido",
+    loadError: "No hemos podido cargar tus jugadores",
+    whenAndWhere: "Cuándo y dónde",
+    dateTime: "Fecha y hora",
+    addPartner: "Añadir compañero",
+    addOpponent: "Añadir rival",
+    pickPlayer: "¿Quién juega?",
+    pickedCount: "{{count}} de 4 jugadores",
+    players: "Jugadores",
+    playersHint: "Elige de 2 a 4 jugadores. Puedes completar el partido más tarde.",
+    leaguePlayersHint:
+      "Elige de 2 a 4 jugadores. El resto de la liga puede ocupar las plazas libres.",
+    replacePlayer: "Sustituir a {{name}}",
+    removePlayer: "Quitar a {{name}}",
+    submit: "Enviar invitaciones",
+    saveChanges: "Guardar cambios",
+    notEditableTitle: "Este partido no se puede cambiar",
+    notEditableMessage: "Ya tiene resultado, se ha cancelado o lo organiza otra persona.",
+  },
+  errors: {
+    tooFewPlayers: "Añade al menos un jugador más.",
+    inPast: "Elige una hora que no haya pasado.",
+    tooFar: "Elige una fecha dentro del próximo año.",
+  },
+};
