@@ -22,6 +22,8 @@ from tests.support.players import register_player
 
 # Modules in tests/support that define fixtures.
 pytest_plugins = [
+    "tests.support.matches",
+    "tests.support.emails",
     "tests.support.leagues",
 ]
 

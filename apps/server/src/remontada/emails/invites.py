@@ -25,7 +25,8 @@ def queue_invite_email(context: RequestContext, *, league: League, address: str)
     session, settings, locale = context.session, context.settings, context.locale
     consume_quota(session, settings, EMAIL_INVITE_QUOTA, context.player_id)
     address_digest = hash_address(settings, address)
-    if league.invite_code is None or session.get(InviteOptOut, address_digest):
+    opt_out = session.get(InviteOptOut, address_digest)
+    if opt_out is not None or league.invite_code is None:
         return
 
     admin = load_player_summaries(session, [league.admin_id], locale)[league.admin_id]

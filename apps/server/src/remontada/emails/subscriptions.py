@@ -10,7 +10,7 @@ from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from remontada.auth.tokens import ALGORITHM
+from remontada.auth.tokens import load_signing_key
 from remontada.core.settings import Settings
 from remontada.emails.models import InviteOptOut
 from remontada.outbox.service import discard_unsubscribed_emails
@@ -38,15 +38,13 @@ def hash_address(settings: Settings, address: str) -> str:
 def build_unsubscribe_url(settings: Settings, subscriber: Subscriber) -> str:
     """The link never expires, and is the same in every email to `subscriber`."""
     claims = {"aud": TOKEN_AUDIENCE, "kind": subscriber.kind.value, "sub": subscriber.key}
-    token = jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
+    token = jwt.encode(claims, load_signing_key(settings))
     return f"{settings.public_url}/unsubscribe?token={token}"
 
 
 def decode_subscriber(settings: Settings, token: str) -> Subscriber | None:
     try:
-        claims = jwt.decode(
-            token, settings.secret_key.get_secret_value(), [ALGORITHM], audience=TOKEN_AUDIENCE
-        )
+        claims = jwt.decode(token, load_signing_key(settings), audience=TOKEN_AUDIENCE)
     except jwt.InvalidTokenError:
         return None
     return Subscriber(SubscriberKind(claims["kind"]), claims["sub"])
