@@ -1,10 +1,16 @@
 """Results through the API. `players` is in slot order: two of team A, then two of team B."""
 
+import json
 from datetime import timedelta
 from uuid import uuid4
 
+import pytest
+
 from remontada.core.clock import get_current_time
+from remontada_dev.settings import REPOSITORY_DIRECTORY
 from tests.support.players import read_json
+
+TEST_VECTORS_PATH = REPOSITORY_DIRECTORY / "packages/api-client/test-vectors/ratings.json"
 
 
 def parse_score(score):
@@ -72,3 +78,29 @@ def get_season_ratings(viewer, season_id):
     """Return the standings as {display name: rating}."""
     rows = get_standings(viewer, season_id)
     return {row["player"]["displayName"]: row["rating"] for row in rows}
+
+
+def add_guest(league, name):
+    """Add a guest to the league, and return its player id."""
+    return read_json(league.admin.post(f"{league.path}/guests", {"name": name}))["player"]["id"]
+
+
+def get_error(response):
+    """Return the status and the error code of a refused request."""
+    return response.status_code, response.json().get("code")
+
+
+def load_test_vectors(group):
+    """Return the cases that the app's tests run too."""
+    return json.loads(TEST_VECTORS_PATH.read_text())[group]
+
+
+@pytest.fixture
+def pending_match(league):
+    """Ana and Bruno beat Carla and Diego 6-3 6-4 in the league. Ana logged it."""
+    return log_match(league.members, season_id=league.season_id)
+
+
+@pytest.fixture
+def confirmed_match(league, pending_match):
+    return confirm_match(league.members[2], pending_match)

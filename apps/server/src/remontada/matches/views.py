@@ -45,6 +45,7 @@ _VIEWER_DELTA = (
 
 _SURROUNDINGS_QUERY = (
     select(Match.id, League, Season, Club, build_member_filter(League.id, VIEWER_ID), _VIEWER_DELTA)
+    .select_from(Match)
     .outerjoin(League, and_(League.id == Match.league_id, build_league_visible_filter(VIEWER_ID)))
     .outerjoin(Season, Season.id == Match.season_id)
     .outerjoin(Club, Club.id == Match.club_id)
