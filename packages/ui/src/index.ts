@@ -43,6 +43,7 @@ export { Screen, type ScreenProps } from "./layout/screen";
 export { ScreenScroll, useScreenScrollProps } from "./layout/screen-scroll";
 export { ListGroup, ListGroupItem } from "./lists/list-group";
 export { ListRow, type ListRowProps } from "./lists/list-row";
+export { PinnedRow } from "./lists/pinned-row";
 export { RadioList, RadioRow } from "./lists/radio-list";
 export { SwitchRow } from "./lists/switch-row";
 export { Dialog, type DialogProps } from "./overlays/dialog";

@@ -4,8 +4,8 @@ import { XStack, YStack } from "tamagui";
 import { Text } from "../primitives/text";
 
 interface FormMarkersProps {
-  /** Oldest first; true is a win. */
-  results: readonly boolean[];
+  /** Oldest first. */
+  results: readonly ("win" | "loss")[];
   winLetter: string;
   lossLetter: string;
 }
@@ -14,7 +14,7 @@ interface FormMarkersProps {
 export function FormMarkers({ results, winLetter, lossLetter }: FormMarkersProps): ReactElement {
   return (
     <XStack aria-hidden gap={3} paddingTop={2}>
-      {results.map((isWin, index) => (
+      {results.map((result, index) => (
         <YStack
           key={index}
           width={16}
@@ -22,16 +22,16 @@ export function FormMarkers({ results, winLetter, lossLetter }: FormMarkersProps
           alignItems="center"
           justifyContent="center"
           borderRadius={5}
-          backgroundColor={isWin ? "$successSoft" : "$dangerSoft"}
+          backgroundColor={result === "win" ? "$successSoft" : "$dangerSoft"}
         >
           <Text
             variant="captionStrong"
             fontSize={9}
             lineHeight={12}
-            color={isWin ? "$success" : "$danger"}
+            color={result === "win" ? "$success" : "$danger"}
             maxFontSizeMultiplier={1.2}
           >
-            {isWin ? winLetter : lossLetter}
+            {result === "win" ? winLetter : lossLetter}
           </Text>
         </YStack>
       ))}

@@ -1,0 +1,1 @@
+export { SeasonSummaryScreen as default } from "../../../../../features/seasons/season-summary-screen";

@@ -1,0 +1,1 @@
+export { LeagueSettingsScreen as default } from "../../../../features/league-settings/league-settings-screen";

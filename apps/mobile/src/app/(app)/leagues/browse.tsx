@@ -1,0 +1,1 @@
+export { LeagueBrowserScreen as default } from "../../../features/leagues/league-browser-screen";

@@ -1,0 +1,1 @@
+export { CreateLeagueScreen as default } from "../../../features/leagues/create-league-screen";

@@ -1,0 +1,1 @@
+export { JoinLeagueScreen as default } from "../../../features/invites/join-league-screen";

@@ -1,0 +1,77 @@
+import type { LeagueDetail } from "@remontada/api-client";
+import { ListGroup, ListRow, SectionHeading } from "@remontada/ui";
+import { useRouter } from "expo-router";
+import Tag from "lucide-react-native/icons/tag";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import Users from "lucide-react-native/icons/users";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { formatInviteCode } from "../invites/invite-code";
+import { EndSeasonRow } from "../seasons/end-season-row";
+import { ApprovalRow, RegenerateCodeRow, VisibilityRow } from "./access-rows";
+import { ClubRow, NameRow } from "./detail-rows";
+import { DeleteLeagueRow } from "./exit-rows";
+import { StandingsPageSettings } from "./standings-page-settings";
+import { TransferAdminRow } from "./transfer-admin-row";
+
+export function AdminSettings({ league }: { league: LeagueDetail }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { joinRequestCount, memberCount, inviteCode } = league;
+
+  return (
+    <>
+      <ListGroup>
+        <NameRow league={league} />
+        <ClubRow league={league} />
+        <ListRow
+          icon={Tag}
+          title={t("leagues.form.category")}
+          value={t(`common.category.${league.category}`)}
+        />
+      </ListGroup>
+
+      <SectionHeading title={t("leagues.tabs.members")} />
+      <ListGroup>
+        <ListRow
+          icon={UserPlus}
+          title={t("leagues.members.invite")}
+          value={inviteCode === null ? undefined : formatInviteCode(inviteCode)}
+          hasChevron
+          onPress={() => router.push(`/leagues/${league.id}/invite`)}
+        />
+        <ListRow
+          icon={Users}
+          title={t("leagueSettings.manageMembers")}
+          value={
+            joinRequestCount > 0
+              ? t("leagues.requestCount", { count: joinRequestCount })
+              : String(memberCount)
+          }
+          hasChevron
+          onPress={() => router.dismissTo(`/leagues/${league.id}?tab=members`)}
+        />
+      </ListGroup>
+
+      <SectionHeading title={t("leagueSettings.season.title")} />
+      <ListGroup>
+        <EndSeasonRow league={league} />
+      </ListGroup>
+
+      <SectionHeading title={t("leagueSettings.access.title")} />
+      <ListGroup>
+        <VisibilityRow league={league} />
+        {league.visibility === "public" && <ApprovalRow league={league} />}
+        <RegenerateCodeRow league={league} />
+      </ListGroup>
+      <StandingsPageSettings league={league} />
+
+      <SectionHeading title={t("leagueSettings.ownership")} />
+      <ListGroup>
+        <TransferAdminRow league={league} />
+        <DeleteLeagueRow league={league} />
+      </ListGroup>
+    </>
+  );
+}

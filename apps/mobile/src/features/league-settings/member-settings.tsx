@@ -1,0 +1,48 @@
+import type { LeagueDetail } from "@remontada/api-client";
+import { ListGroup, ListRow } from "@remontada/ui";
+import MapPin from "lucide-react-native/icons/map-pin";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import Tag from "lucide-react-native/icons/tag";
+import Trophy from "lucide-react-native/icons/trophy";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { isViewerMember } from "../leagues/league-roles";
+import { useProfileOpener } from "../leagues/use-profile-opener";
+import { LeaveLeagueRow } from "./exit-rows";
+
+/** The read-only view for everyone but the admin. */
+export function MemberSettings({ league }: { league: LeagueDetail }): ReactElement {
+  const { t } = useTranslation();
+  const openAdminProfile = useProfileOpener(league.admin);
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow icon={Trophy} title={t("leagueSettings.details.name")} value={league.name} />
+        <ListRow
+          icon={MapPin}
+          title={t("leagueSettings.details.club")}
+          value={league.club?.name ?? t("leagueSettings.details.noClub")}
+        />
+        <ListRow
+          icon={Tag}
+          title={t("leagues.form.category")}
+          value={t(`common.category.${league.category}`)}
+        />
+        <ListRow
+          icon={ShieldCheck}
+          title={t("leagues.role.admin")}
+          value={league.admin.displayName}
+          hasChevron
+          onPress={openAdminProfile}
+        />
+      </ListGroup>
+      {isViewerMember(league) && (
+        <ListGroup>
+          <LeaveLeagueRow league={league} />
+        </ListGroup>
+      )}
+    </>
+  );
+}

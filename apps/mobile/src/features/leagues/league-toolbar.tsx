@@ -1,0 +1,41 @@
+import type { LeagueDetail, SeasonView } from "@remontada/api-client";
+import { Icon, Text, XStack } from "@remontada/ui";
+import Globe from "lucide-react-native/icons/globe";
+import Lock from "lucide-react-native/icons/lock";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { SeasonPicker } from "../seasons/season-picker";
+
+interface LeagueToolbarProps {
+  league: LeagueDetail;
+  season: SeasonView;
+  onSelectSeason: (seasonId: string) => void;
+}
+
+export function LeagueToolbar({
+  league,
+  season,
+  onSelectSeason,
+}: LeagueToolbarProps): ReactElement {
+  const { t } = useTranslation();
+  const facts = [
+    t(`leagues.visibility.${league.visibility}`),
+    t(`common.category.${league.category}`),
+    league.club?.name,
+  ];
+
+  return (
+    <XStack gap={9} alignItems="center">
+      <XStack maxWidth="52%">
+        <SeasonPicker leagueId={league.id} season={season} onSelect={onSelectSeason} />
+      </XStack>
+      <XStack flex={1} gap={4} alignItems="center">
+        <Icon icon={league.visibility === "private" ? Lock : Globe} size={13} color="muted" />
+        <Text variant="caption" color="$muted" flex={1} numberOfLines={2}>
+          {facts.filter(Boolean).join(" · ")}
+        </Text>
+      </XStack>
+    </XStack>
+  );
+}

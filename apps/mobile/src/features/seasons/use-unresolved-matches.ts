@@ -1,0 +1,11 @@
+import { listSeasonMatchesInfiniteOptions, type MatchView } from "@remontada/api-client";
+
+import type { PaginatedQuery } from "../../api/query-types";
+import { usePaginatedQuery } from "../../api/use-paginated-query";
+
+/** The season's pending and disputed results. */
+export function useUnresolvedMatches(seasonId: string): PaginatedQuery<MatchView> {
+  return usePaginatedQuery(
+    listSeasonMatchesInfiniteOptions({ path: { seasonId }, query: { unresolved: true } }),
+  );
+}
