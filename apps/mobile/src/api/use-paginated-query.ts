@@ -12,16 +12,17 @@ import type { AxiosError } from "axios";
 import type { Page } from "./query-types";
 
 /** A generated query function sends a string as `cursor`, and merges an object into the request. */
-type PageParam = string | Record<string, never>;
+type PageParam<Key extends QueryKey> = string | Key[0];
 
 /** Only these fields are read: the generator's own type for the other options does not resolve. */
 interface GeneratedInfiniteOptions<ItemPage, Key extends QueryKey> {
   queryKey: Key;
-  queryFn?: QueryFunction<ItemPage, Key, PageParam> | SkipToken;
+  queryFn?: QueryFunction<ItemPage, Key, PageParam<Key>> | SkipToken;
 }
 
 interface PaginatedQueryOptions {
   enabled?: boolean;
+  staleTime?: number;
   /** Shows the previous key's items while the new ones load, as a search does. */
   keepsPreviousData?: boolean;
 }
@@ -29,13 +30,13 @@ interface PaginatedQueryOptions {
 /** Runs a generated `...InfiniteOptions` with the API's keyset pagination. */
 export function usePaginatedQuery<ItemPage extends Page<unknown>, Key extends QueryKey>(
   { queryKey, queryFn }: GeneratedInfiniteOptions<ItemPage, Key>,
-  { enabled, keepsPreviousData = false }: PaginatedQueryOptions = {},
+  { keepsPreviousData = false, ...options }: PaginatedQueryOptions = {},
 ): UseInfiniteQueryResult<InfiniteData<ItemPage>, AxiosError> {
-  return useInfiniteQuery<ItemPage, AxiosError, InfiniteData<ItemPage>, Key, PageParam>({
+  return useInfiniteQuery<ItemPage, AxiosError, InfiniteData<ItemPage>, Key, PageParam<Key>>({
     queryKey,
     queryFn,
-    enabled,
-    initialPageParam: {},
+    ...options,
+    initialPageParam: queryKey[0],
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
