@@ -32,6 +32,7 @@ from remontada.moderation.router import router as moderation_router
 from remontada.notification_feed.router import router as notification_feed_router
 from remontada.notifications.router import router as notifications_router
 from remontada.notifications.router import webhooks
+from remontada.public_pages.router import router as public_pages_router
 from remontada.rankings.router import router as rankings_router
 from remontada.scheduling.router import router as scheduling_router
 from remontada.stats.router import router as stats_router
@@ -60,6 +61,7 @@ ROUTERS: list[APIRouter] = [
     guests_router,
     imports_router,
     moderation_router,
+    public_pages_router,
 ]
 
 

@@ -132,6 +132,7 @@ def resolve_date(
 
 
 def _read_numeric_date(text: str, numbers: list[str]) -> WrittenDate:
+    year: int | None
     match [len(number) for number in numbers]:
         case [4, 1 | 2, 1 | 2]:
             return WrittenDate(text, int(numbers[0]), int(numbers[1]), int(numbers[2]))

@@ -46,7 +46,7 @@ def _detect_date(columns: list[Column], detection: Detection) -> None:
     named = [column for column in columns if column.label.has_any(Term.DATE) and column.samples]
     filled = [column for column in columns if column.content is Content.DATE]
     exact = [column for column in named if column.label.is_recognized()]
-    # "Day" may hold weekdays or round numbers, so it needs dates below it.
+    # "Fecha" can number the rounds, and "Day" can hold weekdays.
     candidates = (
         [column for column in exact if column in filled]
         or [column for column in exact if column.content is not Content.GAME_COUNT]
@@ -98,8 +98,9 @@ def _assign_score_cells(columns: list[Column], detection: Detection) -> None:
 def _assign_numbered_sets(
     columns: list[Column], deciders: list[Column], detection: Detection
 ) -> None:
+    set_numbers = {column.label.set_number for column in columns if column.samples}
+    columns = [column for column in columns if column.label.set_number in set_numbers]
     has_game_counts = any(column.content is Content.GAME_COUNT for column in columns)
-    set_numbers = {column.label.set_number for column in columns}
     if has_game_counts and len(set_numbers) < len(columns):
         ordered = sorted(columns, key=lambda column: (column.label.set_number, _get_side(column)))
         ordered += sorted(deciders, key=_get_side) if len(deciders) == 2 else []

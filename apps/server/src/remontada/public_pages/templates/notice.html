@@ -1,0 +1,8 @@
+{% extends "layout.html" %}
+{% block title %}{{ title }}{% endblock %}
+{% block content %}
+<section class="card">
+  <p>{{ message }}</p>
+  {% include "stores.html" %}
+</section>
+{% endblock %}
