@@ -10,6 +10,7 @@ from remontada.core.settings import Settings
 SessionFactory = sessionmaker[Session]
 
 CONNECT_TIMEOUT_SECONDS = 3
+UNRESPONSIVE_HOST_TIMEOUT_SECONDS = 10
 
 
 class Base(DeclarativeBase):
@@ -49,6 +50,9 @@ def create_database_engine(settings: Settings) -> Engine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # Without these, a query to a host that has vanished blocks its thread for minutes.
+            "keepalives_idle": UNRESPONSIVE_HOST_TIMEOUT_SECONDS,
+            "tcp_user_timeout": UNRESPONSIVE_HOST_TIMEOUT_SECONDS * 1000,
             # JIT compilation takes longer than any of the application's queries.
             "options": "-c timezone=UTC -c jit=off",
         },

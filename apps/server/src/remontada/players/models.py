@@ -61,6 +61,7 @@ class Player(Base):
         ForeignKey("club.id", ondelete="SET NULL"), index=True
     )
     photo_key: Mapped[str | None]
+    # No foreign key: it would form a cycle with league.admin_id.
     guest_league_id: Mapped[UUID | None] = mapped_column(index=True)
     locale: Mapped[Locale] = mapped_column(default=DEFAULT_LOCALE)
     time_zone: Mapped[str] = mapped_column(default="UTC")
