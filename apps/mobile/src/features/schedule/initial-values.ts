@@ -1,20 +1,10 @@
 import type { MatchOptions, MatchView } from "@remontada/api-client";
 
 import { getNewResultValues } from "../log-match/initial-values";
-import { findLeagueOption, listContextPlayers } from "../matches/context-players";
+import { findLeagueOption, keepEligiblePlayers } from "../matches/context-players";
 import { getDefaultStart, getNextWeeklyStart } from "./schedule-dates";
 import type { ScheduleValues } from "./schedule-schema";
 import { getSlotPlayers, isScheduled, type ScheduledMatch } from "./scheduled-match";
-
-/** Opens the slots of players who may not play in the context `leagueId`. */
-export function keepEligiblePlayers(
-  slots: ScheduleValues["players"],
-  options: MatchOptions,
-  leagueId: string | null,
-): ScheduleValues["players"] {
-  const eligibleIds = new Set(listContextPlayers(options, leagueId).map(({ player }) => player.id));
-  return slots.map((player) => (player !== null && eligibleIds.has(player.id) ? player : null));
-}
 
 /** Preselects the same context and club as Log match. */
 export function getNewMatchValues(
