@@ -1,4 +1,11 @@
 export { apiMock } from "./api-mock";
 export * from "./fixtures";
 export { createTestGateways } from "./gateways";
-export { advanceTime, getCurrentUrl, pressButton, renderApp, setOnline } from "./render-app";
+export {
+  advanceTime,
+  getCurrentPath,
+  getCurrentUrl,
+  pressButton,
+  renderApp,
+  setOnline,
+} from "./render-app";

@@ -76,3 +76,8 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await advanceTime(1);
   await advanceTime(500);
 }
+
+/** Returns the path alone: the query string keeps the parameters of the link that started the app. */
+export function getCurrentPath(): string {
+  return routerStore.getRouteInfo().pathname;
+}

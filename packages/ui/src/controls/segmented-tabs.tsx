@@ -38,11 +38,12 @@ export function SegmentedTabs<Value extends string>({
         <View role="tablist" aria-label={label} style={styles.tabList}>
           {options.map((option) => {
             const isSelected = option.value === value;
+            const badgeCount = badgeCounts?.[option.value] ?? 0;
             return (
               <Touchable
                 key={option.value}
                 role="tab"
-                aria-label={option.label}
+                aria-label={badgeCount > 0 ? `${option.label} ${badgeCount}` : option.label}
                 aria-selected={isSelected}
                 onPress={() => onChange(option.value)}
                 style={[styles.tab, { minWidth: options.length === 2 ? "50%" : MIN_TOUCH_SIZE }]}
@@ -66,7 +67,7 @@ export function SegmentedTabs<Value extends string>({
                   </Text>
                 </XStack>
                 <YStack position="absolute" top={0} right={0}>
-                  <CountBadge count={badgeCounts?.[option.value] ?? 0} />
+                  <CountBadge count={badgeCount} />
                 </YStack>
               </Touchable>
             );

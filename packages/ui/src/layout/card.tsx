@@ -26,7 +26,7 @@ export function HeroCard({
       position="relative"
       paddingHorizontal={20}
       paddingVertical={18}
-      borderRadius="$hero"
+      borderRadius="$panel"
       backgroundColor="$hero"
       overflow="hidden"
       {...stackProps}

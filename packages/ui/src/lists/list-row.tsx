@@ -3,11 +3,14 @@ import type { ReactElement, ReactNode } from "react";
 import { XStack, YStack } from "tamagui";
 
 import { Icon, type IconComponent } from "../primitives/icon";
+import { SpokenSummary } from "../primitives/spoken-summary";
 import { Text } from "../primitives/text";
 import { Touchable, type TouchableProps } from "../primitives/touchable";
 
-export interface ListRowProps extends Pick<TouchableProps, "role" | "aria-label" | "aria-checked"> {
+export interface ListRowProps extends Pick<TouchableProps, "role" | "aria-checked"> {
   title: string;
+  /** Spoken in place of the row's text. */
+  "aria-label"?: string;
   /** A caption above the title. */
   overline?: string;
   /** A caption, or any element, below the title. */
@@ -45,11 +48,12 @@ export function ListRow({
   isDisabled = false,
   titleLineCount = leading ? 1 : 2,
   subtitleLineCount = leading ? 1 : undefined,
+  "aria-label": spokenLabel,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const foreground = isDestructive ? "danger" : "text";
 
-  const content = (
+  const cells = (
     <XStack
       flexGrow={1}
       minHeight={54}
@@ -92,6 +96,8 @@ export function ListRow({
       {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}
     </XStack>
   );
+
+  const content = spokenLabel ? <SpokenSummary label={spokenLabel}>{cells}</SpokenSummary> : cells;
 
   return (
     <XStack alignItems="center" backgroundColor={isHighlighted ? "$primarySoft" : "$transparent"}>

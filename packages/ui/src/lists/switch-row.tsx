@@ -21,6 +21,8 @@ export function SwitchRow({
   ...rowProps
 }: SwitchRowProps): ReactElement {
   const colors = useColors();
+  // React Native for Web takes the colour of a thumb that is on from a separate prop.
+  const thumbColors = { thumbColor: colors.paper, activeThumbColor: colors.paper };
 
   return (
     <ListRow
@@ -33,7 +35,7 @@ export function SwitchRow({
           disabled={isDisabled}
           hitSlop={12}
           trackColor={{ false: colors.muted, true: colors.primary }}
-          thumbColor={colors.paper}
+          {...thumbColors}
         />
       }
     />

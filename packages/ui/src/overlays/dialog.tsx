@@ -44,7 +44,7 @@ export function Dialog({
   return (
     <Overlay isOpen={isOpen} onClose={onClose} label={title} progress={progress} placement="center">
       <Animated.View style={[styles.panel, entranceStyle]}>
-        <Card flexShrink={1} padding={20} paddingTop={24} gap={18} borderRadius="$hero">
+        <Card flexShrink={1} padding={20} paddingTop={24} gap={18} borderRadius="$panel">
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"

@@ -33,6 +33,7 @@ export function Text({
   return (
     <TamaguiText
       color="$text"
+      textAlign="left"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       fontVariant={isTabular ? ["tabular-nums"] : undefined}
       {...typeScale[variant]}

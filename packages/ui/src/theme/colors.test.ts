@@ -1,4 +1,5 @@
 import { avatarColors, type ColorName, colorsByScheme, toneColors } from "./colors";
+import { radii, spacing } from "./metrics";
 
 const MIN_CONTRAST = 4.5;
 
@@ -55,4 +56,10 @@ test("initials are readable on every avatar colour", () => {
   );
 
   expect(failingPairs).toEqual([]);
+});
+
+test("no size token has the name of a colour", () => {
+  const sizeNames = Object.keys({ ...radii, ...spacing });
+
+  expect(sizeNames.filter((name) => name in colorsByScheme.light)).toEqual([]);
 });

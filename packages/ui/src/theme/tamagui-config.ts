@@ -7,7 +7,11 @@ import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, radii, spacing } from "./metrics";
 const size = { true: 14 };
 
 export const tamaguiConfig = createTamagui({
-  themes: colorsByScheme,
+  // Tamagui reads `color` as each theme's default text colour.
+  themes: {
+    light: { ...colorsByScheme.light, color: colorsByScheme.light.text },
+    dark: { ...colorsByScheme.dark, color: colorsByScheme.dark.text },
+  },
   tokens: createTokens({
     space: { ...spacing, true: spacing.card },
     size: { touch: MIN_TOUCH_SIZE, button: BUTTON_HEIGHT, true: MIN_TOUCH_SIZE },

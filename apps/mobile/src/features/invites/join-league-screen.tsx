@@ -36,7 +36,7 @@ function LeaguePreview({
   if (isLoading) {
     return (
       <SkeletonGroup>
-        <Skeleton height={208} borderRadius="$hero" />
+        <Skeleton height={208} borderRadius="$panel" />
       </SkeletonGroup>
     );
   }

@@ -51,7 +51,7 @@ export function SeasonSummaryScreen(): ReactElement {
           notFoundTitle={t("seasons.summary.notFound")}
           skeleton={
             <SkeletonGroup>
-              <Skeleton height={296} borderRadius="$hero" />
+              <Skeleton height={296} borderRadius="$panel" />
               <SkeletonRows rowCount={2} hasRank />
               <SkeletonRows rowCount={3} />
             </SkeletonGroup>

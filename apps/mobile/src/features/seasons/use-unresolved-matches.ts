@@ -7,5 +7,7 @@ import { usePaginatedQuery } from "../../api/use-paginated-query";
 export function useUnresolvedMatches(seasonId: string): PaginatedQuery<MatchView> {
   return usePaginatedQuery(
     listSeasonMatchesInfiniteOptions({ path: { seasonId }, query: { unresolved: true } }),
+    // The admin decides on this list, so it is fetched each time that it is shown.
+    { staleTime: 0 },
   );
 }

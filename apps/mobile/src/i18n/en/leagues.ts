@@ -36,8 +36,7 @@ export const leagues = {
     category: "Category",
     categoryHint: "Results count for this category’s ranking. It can’t be changed later.",
     seasonName: "First season",
-    club: "Club (optional)",
-    clubPlaceholder: "Where you usually play",
+    club: "Club",
   },
   browser: {
     title: "Public leagues",

@@ -39,8 +39,7 @@ export const leagues: typeof english = {
     categoryHint:
       "Los resultados cuentan para el ranking de esta categoría. No se puede cambiar después.",
     seasonName: "Primera temporada",
-    club: "Club (opcional)",
-    clubPlaceholder: "Donde soléis jugar",
+    club: "Club",
   },
   browser: {
     title: "Ligas públicas",

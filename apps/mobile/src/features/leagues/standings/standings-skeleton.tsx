@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 export function StandingsSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton height={178} borderRadius="$hero" marginBottom={20} />
+      <Skeleton height={178} borderRadius="$panel" marginBottom={20} />
       <SkeletonRows rowCount={5} hasRank />
     </>
   );
