@@ -124,3 +124,15 @@ def test_file_without_dates_asks_for_one():
 )
 def test_default_date_applies_only_if_valid(answer, expected_date):
     assert parse_file(build_dated_csv(""), default_date=answer).dates == [expected_date]
+
+
+def test_mix_of_converted_and_typed_dates_waits_for_an_answer():
+    content = build_dated_csv("2026-01-02", "17/02/2026")
+
+    assert parse_file(content).open_questions == ["swapped_dates"]
+
+
+def test_swap_answer_changes_only_the_converted_dates():
+    parsed = parse_file(build_dated_csv("2026-01-02", "17/02/2026"), swapped_dates="swapped")
+
+    assert parsed.dates == ["2026-02-01", "2026-02-17"]

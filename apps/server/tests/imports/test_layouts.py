@@ -91,7 +91,7 @@ def test_unrelated_columns_are_ignored():
 
 def test_titles_notes_totals_and_repeated_headers_are_skipped():
     assert_read_without_questions(
-        f"Liga 2026\n\n{HEADER}\nJornada 1\n{ROW}\n,,,,,\n{HEADER}\nTotal: 1 partido"
+        f"Liga 2026\n\n{HEADER}\nJornada 1\n{ROW}\n,,,,,\n{HEADER}\nTotal,,,,,19"
     )
 
 

@@ -13,6 +13,7 @@ from remontada.exports.csv_format import CsvRow, format_score
 from remontada.exports.results import select_slot_player_ids
 from remontada.exports.seasons import MATCH_HEADER
 from remontada.friendships.models import Block, Friendship
+from remontada.leagues.access import build_league_visible_filter
 from remontada.leagues.models import League, Membership
 from remontada.matches.models import RESULT_STATUSES, Match, MatchPlayer, MatchStatus
 from remontada.moderation.models import Report
@@ -68,7 +69,7 @@ def _build_queries(player_id: UUID) -> dict[str, Executable]:
         .order_by(PlayerRating.scope, PlayerRating.scope_ref),
         "leagues": select(League.name, Membership.status, Membership.joined_at)
         .join(Membership, Membership.league_id == League.id)
-        .where(Membership.player_id == player_id, League.deleted_at.is_(None))
+        .where(Membership.player_id == player_id, build_league_visible_filter(player_id))
         .order_by(Membership.joined_at),
         "friends": select(Player.display_name, Friendship.status, Friendship.created_at)
         .join(Friendship, friend_id == Player.id)

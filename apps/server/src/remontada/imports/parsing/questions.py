@@ -23,6 +23,7 @@ class ImportQuestionKind(StrEnum):
     SHEET = "sheet"
     COLUMNS = "columns"
     DATE_ORDER = "date_order"
+    SWAPPED_DATES = "swapped_dates"
     YEAR = "year"
     BLANK_DATES = "blank_dates"
     DEFAULT_DATE = "default_date"
@@ -50,6 +51,12 @@ _MESSAGES = {
     ImportQuestionKind.DATE_ORDER: LocalizedText(
         en="How is the date {value} on line {line_number} read?",
         es="¿Cómo se lee la fecha {value} de la línea {line_number}?",
+    ),
+    ImportQuestionKind.SWAPPED_DATES: LocalizedText(
+        en="The spreadsheet may have swapped day and month in some dates. "
+        "When was the match on line {line_number} played?",
+        es="Puede que la hoja de cálculo haya intercambiado el día y el mes en algunas fechas. "
+        "¿Cuándo se jugó el partido de la línea {line_number}?",
     ),
     ImportQuestionKind.YEAR: LocalizedText(
         en="Dates such as {value} on line {line_number} have no year. When were they played?",
@@ -99,6 +106,15 @@ class Questionnaire:
         }
         answer = self._ask_choice(ImportQuestionKind.DATE_ORDER, choices, example.text, line_number)
         return DateOrder(answer) if answer else None
+
+    def ask_date_swap(self, example: WrittenDate, line_number: int) -> bool:
+        """Return whether to swap day and month in the dates that the spreadsheet converted."""
+        choices = {
+            "unchanged": self._format_day(example.day, example.month),
+            "swapped": self._format_day(example.month, example.day),
+        }
+        kind = ImportQuestionKind.SWAPPED_DATES
+        return self._ask_choice(kind, choices, line_number=line_number) == "swapped"
 
     def ask_year(self, example: WrittenDate, line_number: int) -> YearSpan | None:
         choices: dict[str, str] = {}
@@ -152,5 +168,7 @@ class Questionnaire:
         day, month = example.day, example.month
         if order is DateOrder.MONTH_FIRST:
             day, month = month, day
-        reading = format_date(date(MIN_YEAR, month, day), "d MMM", locale=self.locale.value)
-        return f"{label} ({reading})"
+        return f"{label} ({self._format_day(day, month)})"
+
+    def _format_day(self, day: int, month: int) -> str:
+        return format_date(date(MIN_YEAR, month, day), "d MMM", locale=self.locale.value)

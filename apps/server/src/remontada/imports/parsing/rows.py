@@ -1,5 +1,6 @@
 """Reads the players, score and date cell of each row."""
 
+import re
 from dataclasses import dataclass, field
 from datetime import date
 
@@ -27,6 +28,7 @@ from remontada.matches.score import SetGames, calculate_result
 
 # A lone cell with this many delimiters is a row that was not split, not a heading.
 _MIN_UNSPLIT_ROW_DELIMITER_COUNT = 3
+_TOTAL_LABEL = re.compile(r"((sub|grand )?total(s|es)?|suma?|average|media|promedio)\b", re.I)
 
 
 @dataclass(slots=True)
@@ -49,6 +51,7 @@ class RowReader:
     def __init__(self, layout: Layout, roles: RoleMap) -> None:
         self._layout = layout
         self._indexes = {role: index for index, role in roles.items()}
+        self._name_indexes = [index for index, role in roles.items() if role in NAME_ROLES]
         self._match_indexes = [
             index for index, role in roles.items() if role in NAME_ROLES | SCORE_ROLES
         ]
@@ -89,6 +92,9 @@ class RowReader:
         if row.count_filled_cells() == 1:
             delimiter_count = max(row.cells[-1].count(delimiter) for delimiter in ",;|/")
             return delimiter_count < _MIN_UNSPLIT_ROW_DELIMITER_COUNT
+        has_names = any(row.get_cell(index) for index in self._name_indexes if index > 0)
+        if not has_names and _TOTAL_LABEL.match(row.cells[0]):
+            return True
         return all(is_placeholder(row.get_cell(index)) for index in self._match_indexes)
 
     def _read_cells(self, table_row: TableRow, row: ParsedRow) -> None:

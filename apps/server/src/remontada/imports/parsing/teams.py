@@ -12,10 +12,10 @@ _PARTNER_SEPARATORS = tuple(
     for pattern in (
         r"[/\\|]",
         r"[&+]",
-        r"\n",
         r";",
-        r" (?:y|and|con|with) | e (?=h?[ií])",
-        r" [-\u2013\u2014] ",
+        r"\s(?:y|and|con|with)\s|\se\s(?=h?[ií])",
+        r"\s[-\u2013\u2014]\s",
+        r"\n",
         r",",
         r"[-\u2013\u2014]",
     )
