@@ -3,9 +3,6 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from remontada.core.database import Base
-from remontada.matches.score import SetGames, calculate_result
-from remontada.ratings.scopes import Category
 from sqlalchemy import (
     CheckConstraint,
     ForeignKey,
@@ -17,6 +14,10 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
+
+from remontada.core.database import Base
+from remontada.matches.score import SetGames, calculate_result
+from remontada.ratings.scopes import Category
 
 
 class MatchKind(StrEnum):
@@ -63,10 +64,18 @@ class Match(Base):
             "scheduled_at",
             where="status IN ('scheduled', 'pending', 'disputed')",
         ),
-        _build_partial_index(
-            "auto_confirms_at", "auto_confirms_at", where="status = 'pending'"
+        _build_partial_index("auto_confirms_at", "auto_confirms_at", where="status = 'pending'"),
+        # Deleting an import or a guest checks these foreign keys, which would scan the table.
+        *(
+            _build_partial_index(column, column, where=f"{column} IS NOT NULL")
+            for column in (
+                "import_id",
+                "organiser_id",
+                "logged_by_id",
+                "confirmed_by_id",
+                "disputed_by_id",
+            )
         ),
-        _build_partial_index("import_id", "import_id", where="import_id IS NOT NULL"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -77,9 +86,7 @@ class Match(Base):
     # Null until there is a result, so that a scheduled match carries over to the next season.
     season_id: Mapped[UUID | None] = mapped_column(ForeignKey("season.id"))
     category: Mapped[Category]
-    club_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("club.id", ondelete="SET NULL")
-    )
+    club_id: Mapped[UUID | None] = mapped_column(ForeignKey("club.id", ondelete="SET NULL"))
     created_at: Mapped[datetime]
 
     scheduled_at: Mapped[datetime | None]
@@ -129,8 +136,6 @@ class MatchPlayer(Base):
     )
     slot: Mapped[int] = mapped_column(SmallInteger, primary_key=True)
     player_id: Mapped[UUID] = mapped_column(ForeignKey("player.id"))
-    response: Mapped[InvitationResponse] = mapped_column(
-        default=InvitationResponse.ACCEPTED
-    )
+    response: Mapped[InvitationResponse] = mapped_column(default=InvitationResponse.ACCEPTED)
     # A copy of Match.played_at, so that a page of one player's results is one index range.
     played_at: Mapped[datetime | None]
