@@ -31,7 +31,7 @@ def search_names(player, query):
         ("e", ["Elisa Muñoz"]),
         ("%", ["Lidia 100%"]),
         ("_", ["top_spin"]),
-        ("明", ["李小明"]),
+        ("李", ["李小明"]),
         ("\\", []),
         ("", []),
     ],
@@ -46,6 +46,13 @@ def test_search_pages_through_equal_names(player, insert_players):
     insert_players(*["Marco"] * 5)
 
     assert len({item["id"] for item in list_all_items(player, "/players", query="marco")}) == 5
+
+
+def test_names_that_start_with_the_query_come_first(player, insert_players):
+    expected_names = ["Marco", "Mario", "Marta", "Ana Martín", "Omar", "Tamara"]
+    insert_players(*expected_names)
+
+    assert search_names(player, "mar") == expected_names
 
 
 def test_search_omits_the_viewer(player):

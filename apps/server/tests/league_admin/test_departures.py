@@ -1,3 +1,5 @@
+from functools import partial
+
 import pytest
 
 from tests.support.leagues import create_friendship, create_league
@@ -9,8 +11,13 @@ from tests.support.matches import (
     play_match,
 )
 from tests.support.players import read_json
-from tests.support.responses import get_refusal
-from tests.support.scheduling import answer_match, list_fire_times, schedule_match
+from tests.support.responses import get_refusal, run_concurrently
+from tests.support.scheduling import (
+    answer_match,
+    build_schedule_request,
+    list_fire_times,
+    schedule_match,
+)
 
 
 @pytest.fixture
@@ -168,3 +175,15 @@ def test_account_deletion_reopens_the_slot_in_a_friendly(create_player, player):
     read_json(friend.delete("/players/me"))
 
     assert get_match(player, match)["schedule"]["openSlotCount"] == 3
+
+
+def test_removal_during_scheduling_leaves_the_member_no_slot(league):
+    bruno = league.members[1]
+    request = build_schedule_request(league.members, league=league)
+
+    run_concurrently(
+        partial(league.admin.post, "/scheduled-matches", request),
+        partial(league.remove_member, bruno),
+    )
+
+    assert read_json(bruno.get("/scheduled-matches"))["items"] == []

@@ -6,7 +6,7 @@ from tests.support.clock import advance_time
 
 @pytest.fixture
 def poll_mail(run_job, gateways):
-    """`poll_mail(minutes=30)` runs the mail job that far ahead, and returns all mail sent so far."""
+    """`poll_mail(minutes=30)` runs the mail job that far ahead and returns all sent mail."""
 
     def run_poll(**duration):
         with advance_time(**duration):

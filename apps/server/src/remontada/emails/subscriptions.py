@@ -16,7 +16,7 @@ from remontada.emails.models import InviteOptOut
 from remontada.outbox.service import discard_unsubscribed_emails
 from remontada.players.models import Player
 
-TOKEN_AUDIENCE = "unsubscribe"
+UNSUBSCRIBE_AUDIENCE = "unsubscribe"
 
 
 class SubscriberKind(StrEnum):
@@ -37,14 +37,14 @@ def hash_address(settings: Settings, address: str) -> str:
 
 def build_unsubscribe_url(settings: Settings, subscriber: Subscriber) -> str:
     """The link never expires, and is the same in every email to `subscriber`."""
-    claims = {"aud": TOKEN_AUDIENCE, "kind": subscriber.kind.value, "sub": subscriber.key}
+    claims = {"aud": UNSUBSCRIBE_AUDIENCE, "kind": subscriber.kind.value, "sub": subscriber.key}
     token = jwt.encode(claims, load_signing_key(settings))
     return f"{settings.public_url}/unsubscribe?token={token}"
 
 
 def decode_subscriber(settings: Settings, token: str) -> Subscriber | None:
     try:
-        claims = jwt.decode(token, load_signing_key(settings), audience=TOKEN_AUDIENCE)
+        claims = jwt.decode(token, load_signing_key(settings), audience=UNSUBSCRIBE_AUDIENCE)
     except jwt.InvalidTokenError:
         return None
     return Subscriber(SubscriberKind(claims["kind"]), claims["sub"])

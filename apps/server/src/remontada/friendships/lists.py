@@ -1,13 +1,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select, tuple_, union_all
+from sqlalchemy import ColumnElement, and_, or_, select, tuple_, union_all
 from sqlalchemy.orm import Session
 
 from remontada.auth.dependencies import RequestContext
 from remontada.clubs.summaries import load_club_summaries
 from remontada.core.pagination import Cursor, PageRequest
-from remontada.core.text import build_contains_pattern, normalize_search_text
+from remontada.core.text import build_contains_pattern, escape_like_text, normalize_search_text
 from remontada.friendships.models import Block, Friendship, FriendshipStatus
 from remontada.friendships.queries import (
     load_friendship_states,
@@ -31,29 +31,45 @@ def fetch_player_page(
     session: Session, *filters: ColumnElement[bool], page: PageRequest
 ) -> tuple[list[Player], str | None]:
     """Return one page of the players that match `filters`, by name, and the next cursor."""
-    sort_key = (Player.search_name, Player.id)
-    statement = select(Player).where(*filters).order_by(*sort_key).limit(page.fetch_limit)
-    if cursor := page.decode_cursor(NameCursor):
-        statement = statement.where(tuple_(*sort_key) > (cursor.search_name, cursor.id))
-    return page.split_rows(
-        session.scalars(statement).all(),
-        lambda player: NameCursor(search_name=player.search_name, id=player.id),
-    )
+    cursor = page.decode_cursor(NameCursor)
+    players = _fetch_players(session, *filters, after=cursor, limit=page.fetch_limit)
+    return page.split_rows(players, _build_cursor)
 
 
 def search_players(context: RequestContext, *, query: str, page: PageRequest) -> PlayerPage:
-    """List the other accounts whose name matches every word of `query`, except blocked ones."""
-    words = normalize_search_text(query).split()
-    if not words:
+    """List the other accounts whose name matches every word of `query`, except blocked ones.
+
+    Names that start with `query` come first. They are also one index range, so a common first
+    name costs the same wherever it sorts.
+    """
+    prefix = normalize_search_text(query)
+    if not prefix:
         return PlayerPage(items=[], next_cursor=None)
-    return _build_player_page(
-        context,
-        *map(_build_word_filter, words),
+    has_prefix = Player.search_name.like(f"{escape_like_text(prefix)}%")
+    is_searchable = and_(
         Player.kind == PlayerKind.ACCOUNT,
         Player.id != context.player_id,
         Player.id.not_in(select_blocked_ids(context.player_id)),
-        page=page,
     )
+    cursor = page.decode_cursor(NameCursor)
+    players: list[Player] = []
+    if cursor is None or cursor.search_name.startswith(prefix):
+        players = _fetch_players(
+            context.session, is_searchable, has_prefix, after=cursor, limit=page.fetch_limit
+        )
+        cursor = None
+    if missing_count := page.fetch_limit - len(players):
+        word_filters = map(_build_word_filter, prefix.split())
+        players += _fetch_players(
+            context.session,
+            is_searchable,
+            ~has_prefix,
+            *word_filters,
+            after=cursor,
+            limit=missing_count,
+        )
+    players, next_cursor = page.split_rows(players, _build_cursor)
+    return PlayerPage(items=_build_list_items(context, players), next_cursor=next_cursor)
 
 
 def list_friends(context: RequestContext, *, page: PageRequest) -> PlayerPage:
@@ -96,18 +112,32 @@ def list_blocks(context: RequestContext, *, page: PageRequest) -> BlockedPlayerP
     return BlockedPlayerPage(items=items, next_cursor=next_cursor)
 
 
+def _fetch_players(
+    session: Session, *filters: ColumnElement[bool], after: NameCursor | None, limit: int
+) -> list[Player]:
+    sort_key = (Player.search_name, Player.id)
+    statement = select(Player).where(*filters).order_by(*sort_key).limit(limit)
+    if after is not None:
+        statement = statement.where(tuple_(*sort_key) > (after.search_name, after.id))
+    return list(session.scalars(statement))
+
+
+def _build_cursor(player: Player) -> NameCursor:
+    return NameCursor(search_name=player.search_name, id=player.id)
+
+
 def _build_word_filter(word: str) -> ColumnElement[bool]:
     # '%li%' has no trigram and would scan every player. At the start of a word it has two, so
     # a short query matches there only.
-    if len(word) < TRIGRAM_LENGTH and word.isascii() and word.isalnum():
+    if len(word) < TRIGRAM_LENGTH and word.isalnum():
         return or_(Player.search_name.like(f"{word}%"), Player.search_name.like(f"% {word}%"))
     return Player.search_name.like(build_contains_pattern(word))
 
 
 def _build_player_page(
-    context: RequestContext, *filters: ColumnElement[bool], page: PageRequest
+    context: RequestContext, is_listed: ColumnElement[bool], *, page: PageRequest
 ) -> PlayerPage:
-    players, next_cursor = fetch_player_page(context.session, *filters, page=page)
+    players, next_cursor = fetch_player_page(context.session, is_listed, page=page)
     return PlayerPage(items=_build_list_items(context, players), next_cursor=next_cursor)
 
 

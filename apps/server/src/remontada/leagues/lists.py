@@ -67,8 +67,8 @@ def list_members(
     players, next_cursor = fetch_player_page(context.session, Player.id.in_(memberships), page=page)
     player_ids = [player.id for player in players]
     join_times = {
-        player_id: joined_at
-        for player_id, joined_at in context.session.execute(
+        row.player_id: row.joined_at
+        for row in context.session.execute(
             select(Membership.player_id, Membership.joined_at).where(
                 Membership.league_id == league.id, Membership.player_id.in_(player_ids)
             )

@@ -64,7 +64,7 @@ def refresh_player_reminders(session: Session, *, player_id: UUID) -> None:
 def acknowledge_reminders(
     session: Session, *, player_id: UUID, session_id: UUID, fire_times: Mapping[UUID, datetime]
 ) -> None:
-    """Record that a device has scheduled `fire_times`, keyed by match id. Stale ones are ignored."""
+    """Record the `fire_times`, by match id, that a device has scheduled. Ignores stale ones."""
     session.execute(
         update(Reminder)
         .where(
