@@ -553,6 +553,20 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(
+        "ix_match_confirmed_by_id",
+        "match",
+        ["confirmed_by_id"],
+        unique=False,
+        postgresql_where=sa.text("confirmed_by_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_match_disputed_by_id",
+        "match",
+        ["disputed_by_id"],
+        unique=False,
+        postgresql_where=sa.text("disputed_by_id IS NOT NULL"),
+    )
+    op.create_index(
         "ix_match_import_id",
         "match",
         ["import_id"],
@@ -565,6 +579,20 @@ def upgrade() -> None:
         ["league_id", "scheduled_at"],
         unique=False,
         postgresql_where=sa.text("status IN ('scheduled', 'pending', 'disputed')"),
+    )
+    op.create_index(
+        "ix_match_logged_by_id",
+        "match",
+        ["logged_by_id"],
+        unique=False,
+        postgresql_where=sa.text("logged_by_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_match_organiser_id",
+        "match",
+        ["organiser_id"],
+        unique=False,
+        postgresql_where=sa.text("organiser_id IS NOT NULL"),
     )
     op.create_index(
         "ix_match_season_timeline",
@@ -801,12 +829,32 @@ def downgrade() -> None:
     op.drop_table("player_alias")
     op.drop_index("ix_match_season_timeline", table_name="match")
     op.drop_index(
+        "ix_match_organiser_id",
+        table_name="match",
+        postgresql_where=sa.text("organiser_id IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_match_logged_by_id",
+        table_name="match",
+        postgresql_where=sa.text("logged_by_id IS NOT NULL"),
+    )
+    op.drop_index(
         "ix_match_league_open",
         table_name="match",
         postgresql_where=sa.text("status IN ('scheduled', 'pending', 'disputed')"),
     )
     op.drop_index(
         "ix_match_import_id", table_name="match", postgresql_where=sa.text("import_id IS NOT NULL")
+    )
+    op.drop_index(
+        "ix_match_disputed_by_id",
+        table_name="match",
+        postgresql_where=sa.text("disputed_by_id IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_match_confirmed_by_id",
+        table_name="match",
+        postgresql_where=sa.text("confirmed_by_id IS NOT NULL"),
     )
     op.drop_index(
         "ix_match_auto_confirms_at",
