@@ -101,7 +101,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("display_name", sa.Text(), nullable=True),
-        sa.Column("search_name", sa.Text(), nullable=False),
+        sa.Column("search_name", sa.Text(collation="C"), nullable=False),
         sa.Column("level", sa.Double(), nullable=True),
         sa.Column(
             "hand",
