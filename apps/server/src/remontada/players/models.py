@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from remontada.core.clock import get_current_time
@@ -53,7 +53,8 @@ class Player(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     kind: Mapped[PlayerKind] = mapped_column(default=PlayerKind.ACCOUNT)
     display_name: Mapped[str | None]
-    search_name: Mapped[str] = mapped_column(default="")
+    # Only the C collation lets a B-tree index serve a prefix search.
+    search_name: Mapped[str] = mapped_column(Text(collation="C"), default="")
     level: Mapped[float | None]
     hand: Mapped[Hand | None]
     style: Mapped[PlayingStyle | None]
