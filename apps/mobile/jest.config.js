@@ -24,6 +24,9 @@ function createProject(displayName, { watchPlugins: _watchPlugins, ...preset }) 
   };
 }
 
+// A fixed zone with daylight saving, so that date tests give the same result on every machine.
+process.env.TZ = "Europe/Madrid";
+
 module.exports = {
   projects: [createProject("ios", getIOSPreset()), createProject("android", getAndroidPreset())],
   // With a cold cache, the first test of a file also compiles the routes that it opens.

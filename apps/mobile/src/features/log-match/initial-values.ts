@@ -2,12 +2,11 @@ import type { MatchOptions, MatchView, PlayerSummary, SetScore } from "@remontad
 
 import type { LocalResult } from "../../stores/match-queue";
 import { findLeagueOption, findPlayerOption } from "../matches/context-players";
+import { getSlotPlayers, isScheduled } from "../schedule/scheduled-match";
 import type { LogMatchValues } from "./log-match-schema";
 import { createSetEntries } from "./score-entry";
 
 type Slots = LogMatchValues["players"];
-
-const SLOT_INDEXES = [0, 1, 2, 3];
 
 /** Moves the viewer to slot 0, keeping the teams and turning the score round with them. */
 function orientToViewer(
@@ -27,14 +26,6 @@ function orientToViewer(
     ],
     sets: createSetEntries(isFlipped ? sets.map(({ a, b }) => ({ a: b, b: a })) : sets),
   };
-}
-
-function getScheduledSlots(match: MatchView): Slots {
-  const participants =
-    match.schedule?.participants.filter(({ response }) => response !== "declined") ?? [];
-  return SLOT_INDEXES.map(
-    (slotIndex) => participants.find(({ slot }) => slot === slotIndex)?.player ?? null,
-  );
 }
 
 export function getNewResultValues(
@@ -57,8 +48,7 @@ export function getMatchValues(
   viewerId: string,
   match: MatchView,
 ): LogMatchValues {
-  const slots =
-    match.schedule === null ? [...match.teamA, ...match.teamB] : getScheduledSlots(match);
+  const slots = isScheduled(match) ? getSlotPlayers(match) : [...match.teamA, ...match.teamB];
   const startTime = match.playedAt ?? match.scheduledAt;
   return {
     leagueId: findLeagueOption(options, match.league?.id)?.id ?? null,

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { formatTeamName } from "../../format/names";
 import { translateMessage, type TranslationKey } from "../../i18n/translation-key";
 import { ContextChips } from "../matches/context-chips";
-import { listContextPlayers } from "../matches/context-players";
+import { keepEligiblePlayers } from "../matches/context-players";
 import { PairingSuggestion } from "../matches/pairing-suggestion";
 import { PlayerPickerSheet } from "../matches/player-picker-sheet";
 import type { LogMatchValues } from "./log-match-schema";
@@ -41,12 +41,7 @@ export function MatchFields({ control, options }: MatchFieldsProps): ReactElemen
   const [pickedSlotIndex, setPickedSlotIndex] = useState(findEmptySlot(slots));
 
   function changeContext(leagueId: string | null): void {
-    const eligibleIds = new Set(
-      listContextPlayers(options, leagueId).map(({ player }) => player.id),
-    );
-    const nextSlots = slots.map((player) =>
-      player !== null && eligibleIds.has(player.id) ? player : null,
-    );
+    const nextSlots = keepEligiblePlayers(slots, options, leagueId);
     leagueField.onChange(leagueId);
     playersField.onChange(nextSlots);
     if (pickedSlotIndex !== null) setPickedSlotIndex(findEmptySlot(nextSlots) ?? pickedSlotIndex);

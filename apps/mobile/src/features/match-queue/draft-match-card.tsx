@@ -61,7 +61,7 @@ export function DraftMatchCard({
         isDestructive
         title={t("matchQueue.discardTitle")}
         message={t("matchQueue.discardMessage")}
-        confirmLabel={t("matchQueue.discard")}
+        confirmLabel={t("matchQueue.discardConfirm")}
         onConfirm={() => void removeQueueEntry(viewerId, result.id)}
         onCancel={() => setIsDiscarding(false)}
       />

@@ -1,4 +1,9 @@
-import type { LeagueOption, MatchOptions, PlayerOption } from "@remontada/api-client";
+import type {
+  LeagueOption,
+  MatchOptions,
+  PlayerOption,
+  PlayerSummary,
+} from "@remontada/api-client";
 
 /** Returns undefined for a friendly, and for a league that the viewer has left. */
 export function findLeagueOption(
@@ -20,4 +25,14 @@ export function findPlayerOption(
   playerId: string,
 ): PlayerOption | undefined {
   return options.players.find(({ player }) => player.id === playerId);
+}
+
+/** Empties the slots of players who may not play in the context `leagueId`. */
+export function keepEligiblePlayers(
+  slots: readonly (PlayerSummary | null)[],
+  options: MatchOptions,
+  leagueId: string | null,
+): (PlayerSummary | null)[] {
+  const eligibleIds = new Set(listContextPlayers(options, leagueId).map(({ player }) => player.id));
+  return slots.map((player) => (player !== null && eligibleIds.has(player.id) ? player : null));
 }

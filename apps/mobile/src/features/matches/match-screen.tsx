@@ -21,7 +21,7 @@ const SKELETON = (
   <ScrollContent>
     {" "}
     <SkeletonGroup>
-      <Skeleton height={216} borderRadius="$hero" />
+      <Skeleton height={216} borderRadius="$panel" />
       <Skeleton width={140} height={18} marginTop={8} />
       <SkeletonRows rowCount={4} />
       <Skeleton height={88} borderRadius="$card" />

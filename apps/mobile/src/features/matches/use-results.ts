@@ -4,10 +4,9 @@ import {
   listSeasonMatchesInfiniteOptions,
   type MatchView,
 } from "@remontada/api-client";
-import { useInfiniteQuery } from "@tanstack/react-query";
 
-import { CURSOR_PAGINATION } from "../../api/pagination";
 import type { PaginatedQuery } from "../../api/query-types";
+import { usePaginatedQuery } from "../../api/use-paginated-query";
 
 export type ResultSource =
   | { kind: "own" }
@@ -15,21 +14,15 @@ export type ResultSource =
   | { kind: "player"; playerId: string; seasonId?: string };
 
 export function useOwnResults(): PaginatedQuery<MatchView> {
-  return useInfiniteQuery({ ...listOwnMatchesInfiniteOptions(), ...CURSOR_PAGINATION });
+  return usePaginatedQuery(listOwnMatchesInfiniteOptions());
 }
 
 export function useSeasonResults(seasonId: string): PaginatedQuery<MatchView> {
-  return useInfiniteQuery({
-    ...listSeasonMatchesInfiniteOptions({ path: { seasonId } }),
-    ...CURSOR_PAGINATION,
-    initialPageParam: { path: { seasonId } },
-  });
+  return usePaginatedQuery(listSeasonMatchesInfiniteOptions({ path: { seasonId } }));
 }
 
 export function usePlayerResults(playerId: string, seasonId?: string): PaginatedQuery<MatchView> {
-  return useInfiniteQuery({
-    ...listPlayerMatchesInfiniteOptions({ path: { playerId }, query: { seasonId } }),
-    ...CURSOR_PAGINATION,
-    initialPageParam: { path: { playerId } },
-  });
+  return usePaginatedQuery(
+    listPlayerMatchesInfiniteOptions({ path: { playerId }, query: { seasonId } }),
+  );
 }

@@ -6,6 +6,7 @@ export const matchQueue = {
   estimatedChange: "Estimated change",
   notSaved: "Not saved",
   discard: "Discard",
+  discardConfirm: "Discard result",
   discardTitle: "Discard this result?",
   discardMessage: "It was never saved, so you would have to enter it again.",
   sentToast: "Your queued result was sent",

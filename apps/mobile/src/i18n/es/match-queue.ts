@@ -8,6 +8,7 @@ export const matchQueue: typeof english = {
   estimatedChange: "Cambio estimado",
   notSaved: "Sin guardar",
   discard: "Descartar",
+  discardConfirm: "Descartar resultado",
   discardTitle: "¿Descartar este resultado?",
   discardMessage: "No llegó a guardarse, así que tendrías que anotarlo de nuevo.",
   sentToast: "Tu resultado en cola se ha enviado",
