@@ -53,8 +53,9 @@ def create_database_engine(settings: Settings) -> Engine:
             # Without these, a query to a host that has vanished blocks its thread for minutes.
             "keepalives_idle": UNRESPONSIVE_HOST_TIMEOUT_SECONDS,
             "tcp_user_timeout": UNRESPONSIVE_HOST_TIMEOUT_SECONDS * 1000,
-            # JIT compilation takes longer than any of the application's queries.
-            "options": "-c timezone=UTC -c jit=off",
+            # JIT compilation takes longer than any of the application's queries. The default
+            # random_page_cost assumes spinning disks, and scans whole tables to fetch 40 rows.
+            "options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1",
         },
     )
 
