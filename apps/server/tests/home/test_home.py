@@ -85,3 +85,12 @@ def test_home_lists_friend_requests_and_counts_notifications(league, player):
     home = get_home(league.admin)
 
     assert (len(home["friendRequests"]), home["unreadNotificationCount"]) == (1, 1)
+
+
+def test_old_dispute_stays_only_for_its_logger(league, pending_match):
+    dispute_match(league.members[2], pending_match)
+
+    with advance_time(days=91):
+        sizes = [get_section_sizes(member) for member in league.members]
+
+    assert sizes == [(1, 0), (0, 0), (0, 0), (0, 0)]

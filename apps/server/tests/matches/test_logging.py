@@ -4,9 +4,9 @@ from uuid import uuid4
 import pytest
 
 from remontada.core.clock import get_current_time
+from tests.support.guests import add_guest
 from tests.support.leagues import create_friendship
 from tests.support.matches import (
-    add_guest,
     build_result,
     confirm_match,
     get_error,

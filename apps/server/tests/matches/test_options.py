@@ -1,5 +1,6 @@
+from tests.support.guests import add_guest
 from tests.support.leagues import create_friendship
-from tests.support.matches import add_guest, log_match
+from tests.support.matches import log_match
 from tests.support.players import read_json
 
 

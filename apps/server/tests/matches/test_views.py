@@ -138,3 +138,12 @@ def test_profile_matches_can_be_limited_to_a_season(league, confirmed_match):
 
     path = f"/players/{league.admin.id}/matches"
     assert list_ids(league.admin, path, seasonId=league.season_id) == [confirmed_match["id"]]
+
+
+def test_organiser_who_did_not_play_does_not_see_the_friendly(league, player):
+    scheduled = schedule_match(league.members)
+    players = [*league.members[1:4], league.add_member(player)]
+
+    log_match(players, id=scheduled["id"])
+
+    assert get_error(league.admin.get(f"/matches/{scheduled['id']}")) == NOT_FOUND

@@ -1,5 +1,6 @@
+from tests.support.guests import add_guest
 from tests.support.leagues import create_friendship, create_league
-from tests.support.matches import add_guest, play_match
+from tests.support.matches import play_match
 from tests.support.players import read_json
 
 

@@ -1,3 +1,5 @@
+from remontada.core.schemas import MAX_INT32
+from remontada.rankings.tables import PositionCursor
 from tests.support.leagues import create_league
 from tests.support.matches import get_error, get_season_ratings, get_standings, play_match
 from tests.support.players import read_json
@@ -136,3 +138,11 @@ def test_biggest_climb_starts_from_the_lowest_rating(league):
     climb = get_summary(league, league.season_id)["biggestClimb"]
 
     assert (climb["player"]["displayName"], climb["points"]) == ("Carla", 24)
+
+
+def test_cursor_past_the_last_row_gives_an_empty_page(league):
+    cursor = PositionCursor(position=MAX_INT32).encode_cursor()
+
+    response = league.admin.get(f"/seasons/{league.season_id}/standings", params={"cursor": cursor})
+
+    assert read_json(response)["items"] == []

@@ -1,6 +1,5 @@
 """Random histories through the API. After every step the ratings must equal a full replay."""
 
-import json
 from datetime import timedelta
 from itertools import count
 from random import Random
@@ -10,9 +9,10 @@ import pytest
 from remontada.core.clock import get_current_time
 from remontada.matches.jobs import run_auto_confirmation
 from tests.support.clock import advance_time
+from tests.support.guests import add_guest, claim_guest
+from tests.support.imports import build_csv, import_file, undo_import
 from tests.support.leagues import create_league
 from tests.support.matches import (
-    add_guest,
     build_result,
     confirm_match,
     dispute_match,
@@ -155,15 +155,14 @@ class History:
         if not read_json(claimant.get(f"{league.path}/guests"))["canClaim"]:
             return False
         guest_id = self.random.choice(list(self.guests[league.id]))
-        claim = read_json(claimant.post(f"{league.path}/guest-claims", {"guestId": guest_id}))
-        read_json(league.admin.post(f"{league.path}/guest-claims/{claim['id']}/approve"))
+        claim_guest(league, claimant, guest_id)
         del self.guests[league.id][guest_id]
         return True
 
     def try_import(self):
         league = self.choose_league()
         names = [player.name for player in league.members] + list(self.guests[league.id].values())
-        lines = ["Date,Team A player 1,Team A player 2,Team B player 1,Team B player 2,Score"]
+        lines = []
         for _ in range(4):
             played_on = (self.start_time - timedelta(days=self.random.randrange(1, 12))).date()
             cells = [
@@ -173,20 +172,14 @@ class History:
             ]
             lines.append(",".join(cells))
         past_season_name = self.random.choice([None, None, f"Past {next(self.numbers)}"])
-        response = league.admin.post(
-            f"{league.path}/imports",
-            files={"file": ("results.csv", "\n".join(lines).encode())},
-            data={"options": json.dumps({"pastSeasonName": past_season_name})},
-        )
-        return read_json(response)
+        return import_file(league, build_csv(*lines), pastSeasonName=past_season_name)
 
     def try_undo_import(self):
         league = self.choose_league()
         imports = read_json(league.admin.get(f"{league.path}/imports"))["items"]
         reversible = [summary for summary in imports if summary["canUndo"]]
         if reversible:
-            import_id = self.random.choice(reversible)["id"]
-            read_json(league.admin.delete(f"{league.path}/imports/{import_id}"))
+            read_json(undo_import(league, self.random.choice(reversible)))
         return bool(reversible)
 
     def load_numbers(self, league, season_id):

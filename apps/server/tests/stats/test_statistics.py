@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.matches import add_guest, get_error, log_match, play_match
+from tests.support.guests import add_guest
+from tests.support.matches import get_error, log_match, play_match
 from tests.support.players import read_json
 
 WIN, LOSS = "6-3 6-4", "3-6 4-6"

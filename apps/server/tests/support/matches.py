@@ -80,11 +80,6 @@ def get_season_ratings(viewer, season_id):
     return {row["player"]["displayName"]: row["rating"] for row in rows}
 
 
-def add_guest(league, name):
-    """Add a guest to the league, and return its player id."""
-    return read_json(league.admin.post(f"{league.path}/guests", {"name": name}))["player"]["id"]
-
-
 def get_error(response):
     """Return the status and the error code of a refused request."""
     return response.status_code, response.json().get("code")

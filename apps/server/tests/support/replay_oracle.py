@@ -1,4 +1,4 @@
-"""A full replay from the match tables, written from the rules and sharing no code with the engine."""
+"""A full replay from the match tables, written from the rules. It shares no engine code."""
 
 from collections import Counter, defaultdict
 from decimal import ROUND_HALF_UP, Decimal

@@ -10,7 +10,6 @@ from remontada.home.schemas import Home
 from remontada.leagues.summaries import list_own_leagues
 from remontada.matches.lists import select_player_matches
 from remontada.matches.models import (
-    UNRESOLVED_STATUSES,
     InvitationResponse,
     Match,
     MatchPlayer,
@@ -25,7 +24,7 @@ from remontada.ratings.queries import get_ranking_position, list_rating_points
 from remontada.ratings.scopes import GLOBAL_SCOPE_KEY
 
 TREND_MATCH_COUNT = 12
-MAX_SECTION_SIZE = 20
+MAX_SECTION_SIZE = 30
 
 
 def get_home(context: RequestContext) -> Home:
@@ -62,10 +61,16 @@ def _load_open_matches(
     is_scheduled = and_(
         Match.status == MatchStatus.SCHEDULED, MatchPlayer.response != InvitationResponse.DECLINED
     )
-    is_waiting_for_result = and_(
-        is_scheduled, Match.scheduled_at.between(now - MAX_RESULT_AGE, now)
+    oldest_time = now - MAX_RESULT_AGE
+    is_waiting_for_result = and_(is_scheduled, Match.scheduled_at.between(oldest_time, now))
+    # A dispute has no deadline, and only its logger can end it: for the others it ages out.
+    is_current_dispute = and_(
+        Match.status == MatchStatus.DISPUTED,
+        or_(Match.logged_by_id == context.player_id, Match.played_at >= oldest_time),
     )
-    past = own_matches.where(or_(Match.status.in_(UNRESOLVED_STATUSES), is_waiting_for_result))
+    past = own_matches.where(
+        or_(Match.status == MatchStatus.PENDING, is_current_dispute, is_waiting_for_result)
+    )
     upcoming = own_matches.where(
         MatchPlayer.played_at.is_(None), is_scheduled, Match.scheduled_at > now
     )

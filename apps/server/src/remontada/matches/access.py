@@ -1,8 +1,10 @@
-"""Who may see a match, and the locks that a change to one takes."""
+"""Loading a match and its players: who may see it, and the locks that a change takes."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam, exists, or_, select
+from sqlalchemy import ScalarSelect, Uuid, bindparam, exists, func, or_, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session, aliased
 
 from remontada.leagues.access import (
@@ -19,15 +21,12 @@ from remontada.matches.models import Match, MatchPlayer
 # one costs more than PostgreSQL takes to run it.
 VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 
-# The alias keeps the subquery independent of a MatchPlayer in the enclosing query.
-_ViewerSlot = aliased(MatchPlayer, name="viewer_slot")
+# The alias keeps a subquery independent of a MatchPlayer in the enclosing query.
+_Slot = aliased(MatchPlayer, name="match_slot")
 
 # A viewer sees their own matches, the results of visible leagues and their leagues' schedules.
 IS_MATCH_VISIBLE = or_(
-    Match.organiser_id == VIEWER_ID,
-    exists()
-    .where(_ViewerSlot.match_id == Match.id, _ViewerSlot.player_id == VIEWER_ID)
-    .correlate(Match),
+    exists().where(_Slot.match_id == Match.id, _Slot.player_id == VIEWER_ID).correlate(Match),
     exists()
     .where(
         League.id == Match.league_id,
@@ -68,3 +67,9 @@ def load_lineup(session: Session, match_id: UUID) -> list[MatchPlayer]:
             select(MatchPlayer).where(MatchPlayer.match_id == match_id).order_by(MatchPlayer.slot)
         )
     )
+
+
+def select_slot_player_ids() -> ScalarSelect[Sequence[UUID]]:
+    """The player ids of the enclosing query's Match, in slot order."""
+    player_ids = func.array_agg(aggregate_order_by(_Slot.player_id, _Slot.slot))
+    return select(player_ids).where(_Slot.match_id == Match.id).scalar_subquery()

@@ -5,9 +5,9 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy.orm import Session
 
+from remontada.matches.access import select_slot_player_ids
 from remontada.matches.errors import MatchDuplicateError
 from remontada.matches.models import RESULT_STATUSES, Match, MatchPlayer
 from remontada.matches.schemas import MatchResultInput
@@ -21,8 +21,6 @@ LINEUP_LOCK_CLASS = 2
 
 # Each team with its games per set. It is the same for both orientations of a match.
 ResultFingerprint = frozenset[tuple[frozenset[UUID], tuple[int, ...]]]
-
-_LoggerSlot = aliased(MatchPlayer, name="logger_slot")
 
 
 def lock_submission(session: Session, *, match_id: UUID, player_ids: Sequence[UUID]) -> None:
@@ -39,7 +37,7 @@ def lock_submission(session: Session, *, match_id: UUID, player_ids: Sequence[UU
     )
 
 
-def build_fingerprint(player_ids: Sequence[UUID], sets: Sequence[SetGames]) -> ResultFingerprint:
+def _build_fingerprint(player_ids: Sequence[UUID], sets: Sequence[SetGames]) -> ResultFingerprint:
     teams = (frozenset(player_ids[:TEAM_SIZE]), frozenset(player_ids[TEAM_SIZE:]))
     return frozenset(
         (team, tuple(games[team_index] for games in sets)) for team_index, team in enumerate(teams)
@@ -49,24 +47,19 @@ def build_fingerprint(player_ids: Sequence[UUID], sets: Sequence[SetGames]) -> R
 def check_not_duplicate(session: Session, result: MatchResultInput, *, logger_id: UUID) -> None:
     if result.allow_duplicate:
         return
-    lineup = (
-        select(func.array_agg(aggregate_order_by(MatchPlayer.player_id, MatchPlayer.slot)))
-        .where(MatchPlayer.match_id == Match.id)
-        .scalar_subquery()
-    )
     candidates = session.execute(
-        select(Match.id, Match.sets, lineup)
-        .join(_LoggerSlot, _LoggerSlot.match_id == Match.id)
+        select(Match.id, Match.sets, select_slot_player_ids())
+        .join(MatchPlayer, MatchPlayer.match_id == Match.id)
         .where(
-            _LoggerSlot.player_id == logger_id,
-            _LoggerSlot.played_at.between(
+            MatchPlayer.player_id == logger_id,
+            MatchPlayer.played_at.between(
                 result.played_at - DUPLICATE_WINDOW, result.played_at + DUPLICATE_WINDOW
             ),
             Match.status.in_(RESULT_STATUSES),
             Match.logged_by_id != logger_id,
         )
     )
-    fingerprint = build_fingerprint(result.get_player_ids(), result.get_score())
+    fingerprint = _build_fingerprint(result.get_player_ids(), result.get_score())
     for match_id, sets, player_ids in candidates:
-        if build_fingerprint(player_ids, [(a, b) for a, b in sets]) == fingerprint:
+        if _build_fingerprint(player_ids, [(a, b) for a, b in sets]) == fingerprint:
             raise MatchDuplicateError(details={"matchId": str(match_id)})

@@ -53,9 +53,7 @@ def calculate_result(sets: Sequence[SetGames]) -> MatchResult:
 def _is_valid_set(games: SetGames, set_index: int) -> bool:
     ordered_games = (max(games), min(games))
     is_last_set = set_index == MAX_SET_COUNT - 1
-    return ordered_games in _REGULAR_SETS or (
-        is_last_set and ordered_games == _SUPER_TIE_BREAK
-    )
+    return ordered_games in _REGULAR_SETS or (is_last_set and ordered_games == _SUPER_TIE_BREAK)
 
 
 def _calculate_set_difference(sets: Sequence[SetGames]) -> int:

@@ -67,7 +67,7 @@ def _find_best_pair(
     session: Session, season_id: UUID, ranked_rows: Mapping[UUID, StandingsRow]
 ) -> SeasonPair | None:
     played, won = func.count(), func.count().filter(RatingChange.is_win)
-    pair = session.execute(
+    pairs = session.execute(
         select(RatingChange.player_id, _Partner.player_id, played, won)
         .select_from(Match)
         .join(RatingChange, _SEASON_CHANGE_JOIN)
@@ -76,21 +76,15 @@ def _find_best_pair(
             Match.season_id == season_id,
             _Partner.slot // TEAM_SIZE == RatingChange.slot // TEAM_SIZE,
             RatingChange.player_id < _Partner.player_id,
-            RatingChange.player_id.in_(ranked_rows),
-            _Partner.player_id.in_(ranked_rows),
         )
         .group_by(RatingChange.player_id, _Partner.player_id)
         .having(played >= MIN_SHARED_MATCH_COUNT, won > 0)
         .order_by(
             (cast(won, Float) / played).desc(), played.desc(), func.max(Match.played_at).desc()
         )
-        .limit(1)
-    ).first()
-    if pair is None:
-        return None
-    first_id, second_id, played_count, won_count = pair
-    return SeasonPair(
-        players=[ranked_rows[first_id].player, ranked_rows[second_id].player],
-        played=played_count,
-        won=won_count,
     )
+    for first_id, second_id, played_count, won_count in pairs.all():
+        if first_id in ranked_rows and second_id in ranked_rows:
+            players = [ranked_rows[first_id].player, ranked_rows[second_id].player]
+            return SeasonPair(players=players, played=played_count, won=won_count)
+    return None

@@ -6,7 +6,6 @@ ordered by (played_at, created_at, id).
 
 from collections.abc import Collection, Iterable, Sequence
 from dataclasses import replace
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import update
@@ -49,11 +48,12 @@ def reassign_player(session: Session, *, source_id: UUID, target_id: UUID) -> No
             .values(player_id=target_id)
         )
     source_entries = ledger.load_player_entries(session, source_id)
+    renamed_ids = {str(source_id): str(target_id)}
     target_entries = [
         LedgerEntry(
             order_key=entry.order_key,
             rating_keys=[
-                key._replace(player_id=target_id) if key.player_id == source_id else key
+                key._replace(player_id=renamed_ids.get(key.player_id, key.player_id))
                 for key in entry.rating_keys
             ],
             result=entry.result,
@@ -89,26 +89,18 @@ def _replay_transitively(
 
     Each round is one query. The latest match of its four players needs a single, empty round.
     """
-    stored_ratings = totals.load_stored_ratings(
-        session, {key for entry in added for key in entry.rating_keys}
-    )
+    missing_keys = {key for entry in [*added, *removed] for key in entry.rating_keys}
+    start_time = min(entry.order_key.played_at for entry in [*added, *removed])
+    stored_ratings = totals.load_stored_ratings(session, missing_keys) if added else {}
     loaded_entries = {entry.identity: entry for entry in removed}
-    loaded_since: dict[RatingKey, datetime] = {}
-    missing_since = _find_start_times([*added, *removed])
+    loaded_keys: set[RatingKey] = set()
     while True:
-        for entry in ledger.load_later_entries(session, missing_since):
+        for entry in ledger.load_later_entries(session, missing_keys, start_time):
             loaded_entries.setdefault(entry.identity, entry)
-        loaded_since |= missing_since
+        loaded_keys |= missing_keys
         outcome = replay_entries([*loaded_entries.values(), *added], stored_ratings)
-        missing_since = {
-            key: reached_at
-            for key, reached_at in outcome.reached_at.items()
-            if key not in loaded_since or reached_at < loaded_since[key]
-        }
-        if not missing_since:
+        missing_keys = outcome.reached_at.keys() - loaded_keys
+        if not missing_keys:
             return outcome
-
-
-def _find_start_times(entries: Iterable[LedgerEntry]) -> dict[RatingKey, datetime]:
-    newest_first = sorted(entries, key=lambda entry: entry.order_key, reverse=True)
-    return {key: entry.order_key.played_at for entry in newest_first for key in entry.rating_keys}
+        # The outcome is exact up to this time, so no later round can reach a player before it.
+        start_time = min(outcome.reached_at[key] for key in missing_keys)

@@ -22,7 +22,7 @@ def load_scope_ratings(session: Session, match_id: UUID) -> list[ScopeRating]:
     return [
         _build_scope_rating(
             scope,
-            player_ids=[key.player_id for key in entries[scope].rating_keys],
+            player_ids=[UUID(key.player_id) for key in entries[scope].rating_keys],
             ratings=entries[scope].ratings_before,
             result=entries[scope].result,
         )

@@ -20,7 +20,7 @@ _SELECT_ENTRIES = """
     JOIN rating_change AS first
       ON (first.match_id, first.scope, first.slot) = (selected.match_id, selected.scope, 0)
     CROSS JOIN LATERAL (
-        SELECT array_agg(player_id ORDER BY slot) AS player_ids,
+        SELECT array_agg(player_id::text ORDER BY slot) AS player_ids,
                array_agg(rating_before ORDER BY slot) AS ratings
         FROM rating_change
         WHERE (match_id, scope) = (selected.match_id, selected.scope)
@@ -42,11 +42,11 @@ _LOAD_PLAYER_ENTRIES = """
 _LOAD_LATER_ENTRIES = """
     WITH selected AS (
         SELECT DISTINCT later.match_id, later.scope
-        FROM json_populate_recordset(NULL::rating_change, :rows) AS start
+        FROM json_populate_recordset(NULL::rating_change, :rows) AS requested
         JOIN rating_change AS later
           ON (later.player_id, later.scope, later.scope_ref)
-             = (start.player_id, start.scope, start.scope_ref)
-         AND later.played_at >= start.played_at
+             = (requested.player_id, requested.scope, requested.scope_ref)
+         AND later.played_at >= :start_time
     )
 """
 
@@ -60,12 +60,15 @@ _INSERT_ENTRIES = """
     INSERT INTO rating_change SELECT * FROM json_populate_recordset(NULL::rating_change, :rows)
 """
 
+# A replay never changes who won, so deltas of equal size are equal.
 _UPDATE_ENTRIES = """
     UPDATE rating_change AS stored
     SET rating_before = changed.ratings[stored.slot + 1],
         delta = CASE WHEN stored.slot < 2 THEN changed.delta ELSE -changed.delta END
     FROM jsonb_to_recordset(:rows) AS changed(match_id uuid, scope text, ratings int[], delta int)
     WHERE (stored.match_id, stored.scope) = (changed.match_id, changed.scope)
+      AND (stored.rating_before <> changed.ratings[stored.slot + 1]
+           OR abs(stored.delta) <> abs(changed.delta))
 """
 
 
@@ -79,13 +82,11 @@ def load_player_entries(session: Session, player_id: UUID) -> list[LedgerEntry]:
 
 
 def load_later_entries(
-    session: Session, start_times: Mapping[RatingKey, datetime]
+    session: Session, keys: Collection[RatingKey], start_time: datetime
 ) -> list[LedgerEntry]:
-    """Return the entries of each player and scope from its start time onwards."""
-    rows = encode_rows(
-        {**key._asdict(), "played_at": start_time} for key, start_time in start_times.items()
-    )
-    return _load_entries(session, _LOAD_LATER_ENTRIES, {"rows": rows})
+    """Return the entries of each player and scope in `keys`, from `start_time` onwards."""
+    rows = encode_rows(key._asdict() for key in keys)
+    return _load_entries(session, _LOAD_LATER_ENTRIES, {"rows": rows, "start_time": start_time})
 
 
 def write_entries(session: Session, entries: Sequence[LedgerEntry]) -> None:
@@ -121,17 +122,17 @@ def _load_entries(
 ) -> list[LedgerEntry]:
     entries = []
     for row in session.execute(text(selection + _SELECT_ENTRIES), parameters):
-        scope = RatingScope(row.scope)
+        played_at, created_at, match_id, scope_name, scope_ref = row[:5]
+        is_team_a_winner, game_difference, team_a_delta, player_ids, ratings = row[5:]
+        scope = RatingScope(scope_name)
         entries.append(
             LedgerEntry(
-                order_key=OrderKey(row.played_at, row.match_created_at, row.match_id),
-                rating_keys=[
-                    RatingKey(player_id, scope, row.scope_ref) for player_id in row.player_ids
-                ],
-                result=MatchResult(row.is_win, row.game_difference),
+                order_key=OrderKey(played_at, created_at, match_id),
+                rating_keys=[RatingKey(player_id, scope, scope_ref) for player_id in player_ids],
+                result=MatchResult(is_team_a_winner, game_difference),
                 state=EntryState.STORED,
-                ratings_before=row.ratings,
-                team_a_delta=row.delta,
+                ratings_before=ratings,
+                team_a_delta=team_a_delta,
             )
         )
     return entries

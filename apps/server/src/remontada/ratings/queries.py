@@ -5,7 +5,7 @@ from collections.abc import Collection
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from remontada.ratings.elo import INITIAL_RATING
@@ -13,7 +13,7 @@ from remontada.ratings.models import PlayerRating, RatingBucket, RatingChange
 from remontada.ratings.schemas import CategoryRating, RatingPoint
 from remontada.ratings.scopes import Category, RatingScope, ScopeKey
 
-# For a query that outer-joins PlayerRating with build_rating_join().
+# For a query that outer-joins PlayerRating.
 RATING_OR_INITIAL = func.coalesce(PlayerRating.rating, INITIAL_RATING)
 
 
@@ -26,17 +26,6 @@ class RankingPosition(NamedTuple):
 class PublicRatings(NamedTuple):
     global_rating: int
     category_ratings: list[CategoryRating]
-
-
-def build_rating_join(
-    scope_key: ScopeKey, player_id: SQLColumnExpression[UUID] | UUID
-) -> ColumnElement[bool]:
-    """True for the PlayerRating row of `player_id` in the scope."""
-    return and_(
-        PlayerRating.player_id == player_id,
-        PlayerRating.scope == scope_key.scope,
-        PlayerRating.scope_ref == scope_key.scope_ref,
-    )
 
 
 def load_ratings(
@@ -85,7 +74,7 @@ def load_public_ratings(
 
 def get_ranking_position(session: Session, scope_key: ScopeKey, player_id: UUID) -> RankingPosition:
     """Return the player's rating and rank among all players, in a global or category scope."""
-    own_row = select(PlayerRating.rating).where(build_rating_join(scope_key, player_id))
+    own_row = select(PlayerRating.rating).filter_by(player_id=player_id, **scope_key._asdict())
     listed_rating = own_row.where(PlayerRating.is_listed).scalar_subquery()
     player_count = func.sum(RatingBucket.player_count)
     rating, is_listed, higher_count, total_count = session.execute(

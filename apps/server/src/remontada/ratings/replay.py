@@ -10,6 +10,7 @@ from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from enum import Enum, auto
+from operator import add
 from typing import NamedTuple
 from uuid import UUID
 
@@ -26,7 +27,8 @@ from remontada.ratings.scopes import RatingScope, ScopeKey
 class RatingKey(NamedTuple):
     """The primary key of a player_rating row."""
 
-    player_id: UUID
+    # Text, because a replay hashes each key many times and UUID implements its hash in Python.
+    player_id: str
     scope: RatingScope
     scope_ref: str
 
@@ -101,7 +103,7 @@ def build_added_entries(matches: Iterable[RatedMatch]) -> list[LedgerEntry]:
     return [
         LedgerEntry(
             order_key=match.order_key,
-            rating_keys=[RatingKey(player_id, *scope_key) for player_id in match.player_ids],
+            rating_keys=[RatingKey(str(player_id), *scope_key) for player_id in match.player_ids],
             result=match.result,
             state=EntryState.ADDED,
         )
@@ -155,24 +157,25 @@ def _fill_added_entries(
 def _replay_entry(entry: LedgerEntry, outcome: ReplayOutcome) -> None:
     increments = outcome.increments
     offsets = [increments[key].rating if key in increments else 0 for key in entry.rating_keys]
-    if entry.state is EntryState.STORED and not any(offsets):
+    is_stored = entry.state is EntryState.STORED
+    if is_stored and not any(offsets):
         return
 
     team_a_delta = 0
     if entry.state is not EntryState.REMOVED:
-        ratings = [sum(pair) for pair in zip(entry.ratings_before, offsets, strict=True)]
+        ratings = list(map(add, entry.ratings_before, offsets))
         team_a_delta = calculate_team_a_delta(ratings, entry.result)
         outcome.changed_entries.append(
             LedgerEntry(
                 entry.order_key, entry.rating_keys, entry.result, entry.state, ratings, team_a_delta
             )
         )
-    if entry.state is EntryState.STORED and team_a_delta == entry.team_a_delta:
+    if is_stored and team_a_delta == entry.team_a_delta:
         return
 
     for slot, key in enumerate(entry.rating_keys):
         outcome.reached_at.setdefault(key, entry.order_key.played_at)
         increments[key].rating += get_slot_sign(slot) * (team_a_delta - entry.team_a_delta)
-        if entry.state is not EntryState.STORED:
+        if not is_stored:
             match_count = 1 if entry.state is EntryState.ADDED else -1
             increments[key].count_match(entry.result, slot, match_count)

@@ -30,9 +30,7 @@ GLOBAL_SCOPE_KEY = ScopeKey(RatingScope.GLOBAL, "")
 
 def build_ranking_key(category: Category | None) -> ScopeKey:
     """Return the key of the category's ranking, or the global key when `category` is None."""
-    return (
-        ScopeKey(RatingScope.CATEGORY, category.value) if category else GLOBAL_SCOPE_KEY
-    )
+    return ScopeKey(RatingScope.CATEGORY, category.value) if category else GLOBAL_SCOPE_KEY
 
 
 def build_season_key(season_id: UUID) -> ScopeKey:

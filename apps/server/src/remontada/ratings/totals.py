@@ -17,10 +17,14 @@ from remontada.ratings.scopes import RatingScope
 # The change of player_count for each (scope, scope_ref, rating).
 _BucketChanges = Counter[tuple[str, str, int]]
 
+# A subquery, not a join: the planner assumes 100 requested rows, and would scan the table.
 _LOAD_RATINGS = """
-    SELECT player_id, scope, scope_ref, stored.rating
+    SELECT player_id::text, scope, scope_ref, (
+        SELECT rating FROM player_rating
+        WHERE (player_id, scope, scope_ref)
+            = (requested.player_id, requested.scope, requested.scope_ref)
+    )
     FROM json_populate_recordset(NULL::player_rating, :rows) AS requested
-    JOIN player_rating AS stored USING (player_id, scope, scope_ref)
 """
 
 _ADD_INCREMENTS = """
@@ -43,7 +47,7 @@ _ADD_INCREMENTS = """
         won = stored.won + excluded.won,
         game_difference = stored.game_difference + excluded.game_difference,
         recent_form = excluded.recent_form
-    RETURNING player_id, scope, scope_ref, rating, played, is_listed
+    RETURNING player_id::text, scope, scope_ref, rating, played, is_listed
 """
 
 _DELETE_RATINGS = """
@@ -63,14 +67,13 @@ _ADD_BUCKET_CHANGES = """
 
 def load_stored_ratings(session: Session, keys: Collection[RatingKey]) -> dict[RatingKey, int]:
     """Return the ratings of those `keys` that have a row."""
-    if not keys:
-        return {}
     rows = session.execute(
         text(_LOAD_RATINGS), {"rows": encode_rows(key._asdict() for key in keys)}
     )
     return {
         RatingKey(player_id, RatingScope(scope), scope_ref): rating
         for player_id, scope, scope_ref, rating in rows
+        if rating is not None
     }
 
 
