@@ -100,6 +100,14 @@ describe("reconciliation", () => {
     expect(apiMock.getRequests("acknowledgeReminders")).toEqual([]);
   });
 
+  test("withdraws its acknowledgement once the permission is revoked", async () => {
+    setReminders([{ ...REMINDER, isAcknowledged: true }]);
+
+    await renderWithPermission("denied");
+
+    expect(apiMock.getRequests("acknowledgeReminders")[0]?.body).toEqual({ reminders: [] });
+  });
+
   test("acknowledges nothing when the phone fails to schedule", async () => {
     const gateways = createGateways("granted");
     jest.mocked(gateways.push.schedule).mockRejectedValue(new Error("native failure"));

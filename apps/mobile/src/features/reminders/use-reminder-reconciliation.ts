@@ -14,6 +14,7 @@ const PUSH_SCOPE = { id: "local-notifications" };
 
 interface ReconciliationInput {
   reminders: ReminderView[];
+  isAllowed: boolean;
   language: Locale;
 }
 
@@ -25,7 +26,8 @@ export function useReminderReconciliation(): void {
   const { permission, isAllowed } = useReminderPermission();
   const { data, dataUpdatedAt } = useReminders();
 
-  // The server emails any reminder that stays unacknowledged, and the next refetch tries again.
+  // The server emails every reminder that is missing from this list. After a failure, the next
+  // refetch sends it again.
   const { mutate: acknowledge } = useMutation({
     mutationFn: (reminders: ReminderView[]) =>
       acknowledgeReminders({
@@ -35,11 +37,13 @@ export function useReminderReconciliation(): void {
   const { mutate: reconcile } = useMutation({
     scope: PUSH_SCOPE,
     mutationFn: (input: ReconciliationInput) =>
-      reconcileReminders(push, input.reminders, input.language),
-    onSuccess: (scheduledReminders) => {
-      const newReminders = scheduledReminders.filter(({ isAcknowledged }) => !isAcknowledged);
-      if (newReminders.length > 0 && getSession()?.playerId === viewerId) {
-        acknowledge(newReminders);
+      reconcileReminders(push, input.isAllowed ? input.reminders : [], input.language),
+    onSuccess: (scheduledReminders, { reminders }) => {
+      const isServerOutdated = reminders.some(
+        (reminder) => reminder.isAcknowledged !== scheduledReminders.includes(reminder),
+      );
+      if (isServerOutdated && getSession()?.playerId === viewerId) {
+        acknowledge(scheduledReminders);
       }
     },
     onError: (error) => crashReporter.reportError(error),
@@ -51,7 +55,7 @@ export function useReminderReconciliation(): void {
 
   useEffect(() => {
     if (data !== undefined && permission !== undefined) {
-      reconcile({ reminders: isAllowed ? data.items : [], language });
+      reconcile({ reminders: data.items, isAllowed, language });
     }
   }, [data, dataUpdatedAt, permission, isAllowed, language, reconcile]);
 

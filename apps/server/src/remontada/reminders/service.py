@@ -64,7 +64,18 @@ def refresh_player_reminders(session: Session, *, player_id: UUID) -> None:
 def acknowledge_reminders(
     session: Session, *, player_id: UUID, session_id: UUID, fire_times: Mapping[UUID, datetime]
 ) -> None:
-    """Record the `fire_times`, by match id, that a device has scheduled. Ignores stale ones."""
+    """Record all the `fire_times`, by match id, that a device holds. Ignores stale ones."""
+    # A device drops its reminders when the player revokes the notification permission.
+    session.execute(
+        update(Reminder)
+        .where(
+            Reminder.player_id == player_id,
+            Reminder.acknowledged_session_id == session_id,
+            Reminder.fire_at > get_current_time(),
+            Reminder.match_id.not_in(list(fire_times)),
+        )
+        .values(acknowledged_session_id=None)
+    )
     session.execute(
         update(Reminder)
         .where(
