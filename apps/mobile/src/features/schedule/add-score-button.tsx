@@ -14,7 +14,11 @@ export function AddScoreButton({ matchId, ...buttonProps }: AddScoreButtonProps)
   return (
     <Button
       {...buttonProps}
-      label={t("schedule.actions.addScore")}
+      label={t(
+        buttonProps.size === "small"
+          ? "schedule.actions.addScore"
+          : "schedule.actions.addScoreLong",
+      )}
       onPress={() =>
         router.push({ pathname: "/matches/log", params: { scheduledMatchId: matchId } })
       }

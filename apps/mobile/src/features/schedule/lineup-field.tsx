@@ -109,6 +109,8 @@ export function LineupField({
 
   return (
     <>
+      {/* Above the card, whose end is off screen on a small phone. */}
+      {error !== undefined && <FieldError message={error} />}
       <Card paddingHorizontal={0} paddingVertical={4} borderColor={error ? "$danger" : "$border"}>
         {[0, 1].map(renderSlot)}
         <XStack paddingHorizontal={14} gap={10} alignItems="center">
@@ -120,8 +122,7 @@ export function LineupField({
         </XStack>
         {[2, 3].map(renderSlot)}
       </Card>
-      {error !== undefined && <FieldError message={error} />}
-      {error === undefined && players.length < slots.length && (
+      {players.length < slots.length && (
         <Text variant="caption" color="$muted">
           {t(leagueId === null ? "schedule.form.playersHint" : "schedule.form.leaguePlayersHint")}
         </Text>

@@ -49,12 +49,12 @@ export function ScheduledMatchHero({ match, isUpcoming }: ScheduledMatchHeroProp
 
   return (
     <HeroCard courtLines="centered" paddingHorizontal={12} gap={14} alignItems="center">
-      <Pill tone={isUpcoming ? "accent" : "warning"} icon={Clock} label={status} />
+      <Pill tone="accent" icon={Clock} label={status} />
       <YStack alignItems="center">
         <Text variant="display" color="$onHero">
           {formatTime(match.scheduledAt)}
         </Text>
-        <Text variant="heading" color="$onHero">
+        <Text variant="bodyStrong" color="$onHero" textTransform="uppercase" letterSpacing={0.8}>
           {formatDay(match.scheduledAt)}
         </Text>
       </YStack>

@@ -28,6 +28,7 @@ export const schedule = {
     decline: "Can’t play",
     takeSlot: "Take the spot",
     addScore: "Add score",
+    addScoreLong: "Add the score",
     addToCalendar: "Add to device calendar",
     edit: "Reschedule or change players",
     repeat: "Schedule again next week",
@@ -46,7 +47,7 @@ export const schedule = {
   detail: {
     players: "Players",
     openSlot: "Open spot",
-    versus: "v",
+    versus: "vs",
     starts: "Starts {{time}}",
   },
   declineDialog: {

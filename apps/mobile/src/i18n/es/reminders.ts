@@ -8,8 +8,8 @@ export const reminders: typeof english = {
   },
   note: "Recordatorio: {{time}}",
   banner: {
-    off: "No tienes recordatorios. Permite las notificaciones para recibir uno antes de cada partido.",
-    inexact: "Los recordatorios pueden llegar tarde. Permite las alarmas para recibirlos a tiempo.",
+    off: "Sin notificaciones no recibirás recordatorios de tus partidos.",
+    inexact: "Sin permiso de alarmas, los recordatorios pueden llegar tarde.",
     allow: "Permitir",
   },
   prompt: {

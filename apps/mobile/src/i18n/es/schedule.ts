@@ -35,6 +35,7 @@ export const schedule: typeof english = {
     decline: "No puedo",
     takeSlot: "Ocupar la plaza",
     addScore: "Anotar",
+    addScoreLong: "Anotar resultado",
     addToCalendar: "Añadir al calendario del móvil",
     edit: "Cambiar hora, club o jugadores",
     repeat: "Repetir la semana que viene",
