@@ -1,8 +1,9 @@
+import { formatSignedNumber } from "@remontada/ui";
+
 import { getFormatters } from "./formatters";
 import { getLevelNameKey } from "./levels";
 import { createNameSchema } from "./name-schema";
 import { formatTeamName } from "./names";
-import { formatDelta } from "./numbers";
 
 const english = getFormatters("en");
 const spanish = getFormatters("es");
@@ -40,7 +41,7 @@ it.each([
   [-19, "−19"],
   [-0, "0"],
 ])("formats the delta %d as %s", (delta, expected) => {
-  expect(formatDelta(delta)).toBe(expected);
+  expect(formatSignedNumber(delta)).toBe(expected);
 });
 
 it("does not shorten a former player's label", () => {

@@ -17,11 +17,3 @@ export function createNumberFormatters(languageTag: string): NumberFormatters {
     formatPercent: (ratio) => ratio.toLocaleString(languageTag, { style: "percent" }),
   };
 }
-
-/** Returns "+19", "−19" with a typographic minus, or an unsigned "0". */
-export function formatDelta(delta: number): string {
-  if (delta === 0) {
-    return "0";
-  }
-  return delta > 0 ? `+${delta}` : `−${-delta}`;
-}

@@ -131,6 +131,14 @@ describe("entering a result", () => {
     expect(storageDuringRequest).toContain("new-match");
   });
 
+  test("saving refreshes the options, so that the next form preselects the same context", async () => {
+    await openWithPlayers();
+
+    await saveStraightSets();
+
+    expect(apiMock.getRequests("getMatchFormOptions")).toHaveLength(2);
+  });
+
   test("6-5 blocks the review with a message that names the set's score", async () => {
     await openWithPlayers();
 
@@ -150,7 +158,8 @@ describe("entering a result", () => {
     await pressButton("Super tie-break won by Sara / Diego");
     await pressButton("Review result");
 
-    expect(screen.getByText("You lost 6-3 4-6 0-1")).toBeOnTheScreen();
+    expect(screen.getByText("You lost")).toBeOnTheScreen();
+    expect(screen.getByText("6-3 4-6 0-1")).toBeOnTheScreen();
   });
 
   test("a key press renders nothing outside the score", async () => {
@@ -200,6 +209,15 @@ describe("choosing players", () => {
     fireEvent.press(screen.getByRole("radio", { name: "Friendly" }));
 
     expect(screen.getByRole("button", { name: "Add opponent" })).toBeOnTheScreen();
+  });
+
+  test("with nobody to pick, the sheet leads to the league", async () => {
+    apiMock.respond("getMatchFormOptions", buildMatchOptions([buildPlayerOption(LUCIA)]));
+    await renderApp("/matches/log");
+
+    await pressButton("Open the league");
+
+    expect(getCurrentUrl()).toBe("/leagues/league-1");
   });
 
   test("one tap applies the most even pairing", async () => {

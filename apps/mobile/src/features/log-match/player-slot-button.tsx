@@ -3,6 +3,7 @@ import {
   Avatar,
   Icon,
   MIN_TOUCH_SIZE,
+  SpokenSummary,
   Text,
   Touchable,
   useIsNarrow,
@@ -16,6 +17,8 @@ import { useTranslation } from "react-i18next";
 import { getShortName } from "../../format/names";
 
 const AVATAR_SIZE = 30;
+/** A longer name would not fit on one line beside the score. */
+const MAX_FULL_NAME_LENGTH = 15;
 
 interface PlayerSlotButtonProps {
   player: PlayerSummary | null;
@@ -31,6 +34,11 @@ export function PlayerSlotButton({
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const emptyLabel = t(slotKind === "opponent" ? "logMatch.addOpponent" : "logMatch.addPartner");
+
+  const formatName = (person: PlayerSummary): string =>
+    isNarrow || person.displayName.length > MAX_FULL_NAME_LENGTH
+      ? getShortName(person)
+      : person.displayName;
 
   const content = (
     <XStack minHeight={MIN_TOUCH_SIZE} gap={8} alignItems="center">
@@ -52,9 +60,9 @@ export function PlayerSlotButton({
         variant={isNarrow ? "label" : "bodyStrong"}
         color={player === null ? "$primary" : "$text"}
         flex={1}
-        numberOfLines={2}
+        numberOfLines={player === null ? 2 : 1}
       >
-        {player === null ? emptyLabel : (isNarrow && getShortName(player)) || player.displayName}
+        {player === null ? emptyLabel : formatName(player)}
       </Text>
     </XStack>
   );
@@ -62,13 +70,14 @@ export function PlayerSlotButton({
   // The logger must be one of the four players.
   if (slotKind === "viewer") return content;
   return (
-    <Touchable
-      aria-label={
-        player === null ? emptyLabel : t("logMatch.changePlayer", { name: player.displayName })
-      }
-      onPress={onPress}
-    >
-      {content}
+    <Touchable onPress={onPress}>
+      {player === null ? (
+        content
+      ) : (
+        <SpokenSummary label={t("logMatch.changePlayer", { name: player.displayName })}>
+          {content}
+        </SpokenSummary>
+      )}
     </Touchable>
   );
 }

@@ -2,6 +2,7 @@ import type { PlayerSummary, ScopeRating } from "@remontada/api-client";
 import {
   Avatar,
   DeltaPill,
+  formatSignedNumber,
   ListGroup,
   ListRow,
   SpokenSummary,
@@ -13,7 +14,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getShortName } from "../../format/names";
-import { formatDelta } from "../../format/numbers";
 import { findRatingChange } from "../matches/match-teams";
 
 interface PreviewChangesProps {
@@ -36,7 +36,7 @@ export function PreviewChanges({ players, rating }: PreviewChangesProps): ReactE
           name: player.displayName,
           before,
           after,
-          delta: formatDelta(delta),
+          delta: formatSignedNumber(delta),
         })}
       >
         <ListRow

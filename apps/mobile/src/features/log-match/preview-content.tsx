@@ -7,6 +7,7 @@ import {
   SkeletonGroup,
   SkeletonRows,
   Text,
+  XStack,
   YStack,
 } from "@remontada/ui";
 import CloudOff from "lucide-react-native/icons/cloud-off";
@@ -41,11 +42,13 @@ export function PreviewContent({ review }: { review: ReviewedResult }): ReactEle
   return (
     <>
       <YStack alignItems="center">
-        <Heading variant="title" textAlign="center">
-          {t(getWinner(sets) === "A" ? "logMatch.preview.won" : "logMatch.preview.lost", {
-            score: formatSets(sets),
-          })}
-        </Heading>
+        {/* Two texts, so that a long heading wraps before the score and never inside it. */}
+        <XStack flexWrap="wrap" justifyContent="center" columnGap={7}>
+          <Heading variant="title">
+            {t(getWinner(sets) === "A" ? "logMatch.preview.won" : "logMatch.preview.lost")}
+          </Heading>
+          <Text variant="title">{formatSets(sets)}</Text>
+        </XStack>
         {rating !== undefined && (
           <Text variant="caption" color="$muted" textAlign="center">
             {t("logMatch.preview.chance", { chance: formatPercent(rating.winChanceA) })}

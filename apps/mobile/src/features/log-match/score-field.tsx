@@ -34,22 +34,31 @@ interface ScoreFieldProps {
 /** The score grid and its keypad. It alone subscribes to the score, so a key renders nothing else. */
 export function ScoreField({ control, teams, playersError }: ScoreFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: "sets" });
+  const { field, formState } = useController({ control, name: "sets" });
   const [activeCell, setActiveCell] = useState(FIRST_CELL);
+  const [submitCountAtLastEdit, setSubmitCountAtLastEdit] = useState(0);
   const entries = field.value;
   const { setIndex, side } = activeCell;
   const activeEntry = entries[setIndex] ?? EMPTY_SET;
-  const scoreError = fieldState.invalid ? findScoreError(entries) : findInvalidSet(entries);
+  // A score is incomplete for as long as it is being typed, so that is reported only on submission.
+  const isSubmitted = formState.submitCount > submitCountAtLastEdit;
+  const scoreError =
+    isSubmitted && playersError === undefined ? findScoreError(entries) : findInvalidSet(entries);
+
+  function changeEntries(nextEntries: SetEntry[]): void {
+    setSubmitCountAtLastEdit(formState.submitCount);
+    field.onChange(nextEntries);
+  }
 
   function enterGames(update: Partial<SetEntry>, filledCell: ScoreCell): void {
     const nextEntries = updateSetEntry(entries, setIndex, update);
     void selectionAsync();
-    field.onChange(nextEntries);
+    changeEntries(nextEntries);
     setActiveCell(getNextCell(nextEntries, filledCell));
   }
 
   function clearSet(): void {
-    field.onChange(updateSetEntry(entries, setIndex, EMPTY_SET));
+    changeEntries(updateSetEntry(entries, setIndex, EMPTY_SET));
     setActiveCell({ setIndex, side: "a" });
   }
 

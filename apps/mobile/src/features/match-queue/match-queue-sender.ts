@@ -38,7 +38,7 @@ export function MatchQueueSender(): null {
         } else if (outcome.status === "draft") {
           showToast({
             tone: "danger",
-            message: t("matchQueue.rejectedToast", { message: outcome.refusal.message }),
+            message: t("matchQueue.rejectedToast"),
           });
         }
       },

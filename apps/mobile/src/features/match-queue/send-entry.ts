@@ -1,4 +1,9 @@
-import { logMatch, type MatchDetail, type MatchResultInput } from "@remontada/api-client";
+import {
+  getMatchFormOptionsQueryKey,
+  logMatch,
+  type MatchDetail,
+  type MatchResultInput,
+} from "@remontada/api-client";
 import type { QueryClient } from "@tanstack/react-query";
 
 import { parseApiError } from "../../api/api-error";
@@ -71,6 +76,8 @@ export async function sendEntry(
       await removeQueueEntry(playerId, id);
       cacheMatch(queryClient, outcome.match);
       void invalidateForEvent(queryClient, getMatchEvent(outcome.match));
+      // The next form preselects this result's context and club.
+      void queryClient.invalidateQueries({ queryKey: getMatchFormOptionsQueryKey() });
     } else {
       await replaceQueueEntry(playerId, entry, outcome);
     }

@@ -1,5 +1,13 @@
 import type { MatchDetail, MatchView } from "@remontada/api-client";
-import { Button, SectionHeading, Text, YStack } from "@remontada/ui";
+import {
+  Button,
+  SectionHeading,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonRows,
+  Text,
+  YStack,
+} from "@remontada/ui";
 import { useRouter } from "expo-router";
 import type { TFunction } from "i18next";
 import Repeat from "lucide-react-native/icons/repeat";
@@ -32,10 +40,15 @@ interface MatchResultDetailProps {
   match: MatchDetail;
   /** Shown directly below the score. */
   highlight: ReactNode;
+  isFetching: boolean;
 }
 
 /** The scrolling content for a pending, disputed or confirmed match. */
-export function MatchResultDetail({ match, highlight }: MatchResultDetailProps): ReactElement {
+export function MatchResultDetail({
+  match,
+  highlight,
+  isFetching,
+}: MatchResultDetailProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const isViewerPlaying = findPlayerSide(match, useViewerId()) !== null;
@@ -47,6 +60,12 @@ export function MatchResultDetail({ match, highlight }: MatchResultDetailProps):
       <MatchHero match={match} />
       {highlight}
       <MatchNotices match={match} />
+      {mainRating === undefined && isFetching && match.status !== "disputed" && (
+        <SkeletonGroup>
+          <Skeleton width={140} height={18} marginTop={8} />
+          <SkeletonRows rowCount={4} />
+        </SkeletonGroup>
+      )}
       {mainRating !== undefined && match.status !== "disputed" && (
         <>
           <SectionHeading

@@ -1,10 +1,17 @@
 import type { MatchView } from "@remontada/api-client";
-import { DeltaPill, SpokenSummary, Text, Touchable, XStack, YStack } from "@remontada/ui";
+import {
+  DeltaPill,
+  formatSignedNumber,
+  SpokenSummary,
+  Text,
+  Touchable,
+  XStack,
+  YStack,
+} from "@remontada/ui";
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { formatDelta } from "../../format/numbers";
 import { useFormatters } from "../../hooks/use-formatters";
 import { MatchScoreRows } from "./match-score-rows";
 import { MatchStatusPill } from "./match-status-pill";
@@ -30,7 +37,7 @@ export function MatchResultRow({ match }: { match: MatchView }): ReactElement {
             </Text>
             {match.viewerDelta !== null && (
               <SpokenSummary
-                label={t("matches.ratingChange", { delta: formatDelta(match.viewerDelta) })}
+                label={t("matches.ratingChange", { delta: formatSignedNumber(match.viewerDelta) })}
               >
                 <DeltaPill delta={match.viewerDelta} />
               </SpokenSummary>

@@ -29,13 +29,13 @@ const SKELETON = (
   </ScrollContent>
 );
 
-function MatchContent({
-  match,
-  onRefresh,
-}: {
+interface MatchContentProps {
   match: MatchDetail;
+  isFetching: boolean;
   onRefresh: () => Promise<unknown>;
-}): ReactElement {
+}
+
+function MatchContent({ match, isFetching, onRefresh }: MatchContentProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const viewerId = useViewerId();
@@ -69,6 +69,7 @@ function MatchContent({
         ) : (
           <MatchResultDetail
             match={match}
+            isFetching={isFetching}
             highlight={
               globalRating &&
               change && <RatingMoveCard match={match} rating={globalRating} change={change} />
@@ -113,7 +114,14 @@ export function MatchScreen(): ReactElement {
         errorTitle={t("matches.loadError")}
         notFoundTitle={t("matches.notFound")}
       >
-        {(match) => <MatchContent key={match.id} match={match} onRefresh={query.refetch} />}
+        {(match) => (
+          <MatchContent
+            key={match.id}
+            match={match}
+            isFetching={query.isFetching}
+            onRefresh={query.refetch}
+          />
+        )}
       </QueryBoundary>
     </StackScreen>
   );

@@ -9,16 +9,19 @@ import {
   SearchField,
   Sheet,
   Text,
+  YStack,
 } from "@remontada/ui";
 import Check from "lucide-react-native/icons/check";
 import SearchX from "lucide-react-native/icons/search-x";
-import Users from "lucide-react-native/icons/users";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList } from "react-native";
 
 import { useViewerId } from "../../stores/session";
 import { listContextPlayers } from "./context-players";
+import { MissingPlayersState } from "./missing-players-state";
+
+const OTHER_PLAYER_COUNT = 3;
 
 interface PlayerListProps {
   options: MatchOptions;
@@ -28,18 +31,22 @@ interface PlayerListProps {
   selectedIds: readonly string[];
   /** The sheet stays open, so that the caller can move on to the next slot. */
   onSelect: (player: PlayerSummary) => void;
+  onClose: () => void;
 }
 
 interface PlayerPickerSheetProps extends PlayerListProps {
   isOpen: boolean;
   title: string;
-  onClose: () => void;
   /** Shown above the search field. */
   header?: ReactNode;
 }
 
 function normalizeSearchText(text: string): string {
-  return text.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase().trim();
+  return text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase()
+    .trim();
 }
 
 function PlayerRow({
@@ -76,7 +83,13 @@ function PlayerRow({
   );
 }
 
-function PlayerList({ options, leagueId, selectedIds, onSelect }: PlayerListProps): ReactElement {
+function PlayerList({
+  options,
+  leagueId,
+  selectedIds,
+  onSelect,
+  onClose,
+}: PlayerListProps): ReactElement {
   const { t } = useTranslation();
   const viewerId = useViewerId();
   const [query, setQuery] = useState("");
@@ -100,20 +113,11 @@ function PlayerList({ options, leagueId, selectedIds, onSelect }: PlayerListProp
     },
   ].filter(({ data }) => data.length > 0);
 
-  if (candidates.length === 0) {
-    const messageKey =
-      leagueId === null
-        ? "matches.picker.emptyFriendlyMessage"
-        : "matches.picker.emptyLeagueMessage";
-    return (
-      <EmptyState
-        variant="screen"
-        icon={Users}
-        title={t("matches.picker.emptyTitle")}
-        message={t(messageKey)}
-      />
-    );
-  }
+  const missingPlayersState = candidates.length < OTHER_PLAYER_COUNT && (
+    <MissingPlayersState leagueId={leagueId} onLeave={onClose} />
+  );
+
+  if (candidates.length === 0) return <>{missingPlayersState}</>;
   return (
     <>
       <SearchField label={t("matches.picker.search")} value={query} onChangeText={setQuery} />
@@ -148,6 +152,7 @@ function PlayerList({ options, leagueId, selectedIds, onSelect }: PlayerListProp
             />
           </ListGroupItem>
         )}
+        ListFooterComponent={<YStack paddingTop="$card">{missingPlayersState}</YStack>}
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
@@ -171,7 +176,7 @@ export function PlayerPickerSheet({
   return (
     <Sheet layout="list" isOpen={isOpen} title={title} onClose={onClose}>
       {header}
-      <PlayerList {...listProps} />
+      <PlayerList onClose={onClose} {...listProps} />
     </Sheet>
   );
 }

@@ -1,11 +1,20 @@
 import type { MatchDetail, PlayerSummary } from "@remontada/api-client";
-import { Avatar, DeltaPill, ListGroup, Text, Touchable, useIsNarrow, XStack } from "@remontada/ui";
+import {
+  Avatar,
+  DeltaPill,
+  formatSignedNumber,
+  ListGroup,
+  SpokenSummary,
+  Text,
+  Touchable,
+  useIsNarrow,
+  XStack,
+} from "@remontada/ui";
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getShortName } from "../../format/names";
-import { formatDelta } from "../../format/numbers";
 import { findRatingChange, getOppositeSide, getTeam } from "./match-teams";
 import { getScopeLabel } from "./scope-labels";
 
@@ -27,26 +36,28 @@ export function RatingChangesTable({ match }: { match: MatchDetail }): ReactElem
       delta: findRatingChange(rating, player.id)?.delta ?? 0,
     }));
     const spokenCells = cells.map(({ label, delta }) =>
-      t("matches.changes.scopeChange", { scope: label, delta: formatDelta(delta) }),
+      t("matches.changes.scopeChange", { scope: label, delta: formatSignedNumber(delta) }),
     );
     return (
       <Touchable
         key={player.id}
-        aria-label={`${player.displayName}: ${spokenCells.join(", ")}`}
+
         disabled={player.kind !== "account"}
         onPress={() => router.push(`/players/${player.id}`)}
       >
-        <XStack minHeight={50} paddingLeft={14} paddingRight={8} alignItems="center">
-          {!isNarrow && <Avatar person={player} size={30} />}
-          <Text variant="bodyStrong" flex={1} marginLeft={isNarrow ? 0 : 8} numberOfLines={1}>
-            {getShortName(player)}
-          </Text>
-          {cells.map(({ label, delta }) => (
-            <XStack key={label} width={columnWidth} justifyContent="center">
-              <DeltaPill delta={delta} />
-            </XStack>
-          ))}
-        </XStack>
+        <SpokenSummary label={`${player.displayName}: ${spokenCells.join(", ")}`}>
+          <XStack minHeight={50} paddingLeft={14} paddingRight={8} alignItems="center">
+            {!isNarrow && <Avatar person={player} size={30} />}
+            <Text variant="bodyStrong" flex={1} marginLeft={isNarrow ? 0 : 8} numberOfLines={1}>
+              {getShortName(player)}
+            </Text>
+            {cells.map(({ label, delta }) => (
+              <XStack key={label} width={columnWidth} justifyContent="center">
+                <DeltaPill delta={delta} />
+              </XStack>
+            ))}
+          </XStack>
+        </SpokenSummary>
       </Touchable>
     );
   }

@@ -1,9 +1,8 @@
 import type { MatchView, ScopeRating } from "@remontada/api-client";
-import { Card, Heading, StatCells } from "@remontada/ui";
+import { Card, formatSignedNumber, Heading, StatCells } from "@remontada/ui";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { formatDelta } from "../../format/numbers";
 import { useFormatters } from "../../hooks/use-formatters";
 import { useViewerId } from "../../stores/session";
 import { findPlayerSide, getSideWinChance, getTeam } from "./match-teams";
@@ -26,7 +25,7 @@ export function RatingExplanation({ match, rating }: RatingExplanationProps): Re
   return (
     <Card paddingVertical={14} gap={8}>
       <Heading level={3} variant="bodyStrong">
-        {t("matches.explanation.title", { delta: formatDelta(delta) })}
+        {t("matches.explanation.title", { delta: formatSignedNumber(delta) })}
       </Heading>
       <StatCells
         align="flex-start"

@@ -9,14 +9,13 @@ import {
   type MatchDetail,
   type MatchView,
 } from "@remontada/api-client";
-import { showToast } from "@remontada/ui";
+import { formatSignedNumber, showToast } from "@remontada/ui";
 import { type QueryClient, useQueryClient } from "@tanstack/react-query";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useTranslation } from "react-i18next";
 
 import type { ApiMutation } from "../../api/query-types";
 import { useApiMutation } from "../../api/use-api-mutation";
-import { formatDelta } from "../../format/numbers";
 import { useViewerId } from "../../stores/session";
 import { getMatchEvent } from "./match-event";
 import { findGlobalRating, findRatingChange } from "./match-teams";
@@ -39,7 +38,7 @@ export function useConfirmMatch(): ApiMutation<MatchDetail, ConfirmMatchData> {
       const rating = findGlobalRating(match);
       const change = rating && findRatingChange(rating, viewerId);
       const message = change
-        ? t("matches.ratedToast", { delta: formatDelta(change.delta) })
+        ? t("matches.ratedToast", { delta: formatSignedNumber(change.delta) })
         : t("matches.confirmedToast");
       showToast({ tone: "success", message });
     },

@@ -40,12 +40,12 @@ export const logMatch = {
     storage: "We couldn’t store the result on this phone. Free up some space and try again.",
   },
   preview: {
-    won: "You won {{score}}",
-    lost: "You lost {{score}}",
+    won: "You won",
+    lost: "You lost",
     chance: "Your team had a {{chance}} chance",
     scopes: "Rating",
     estimate: "Estimate",
-    estimateNote: "Worked out from the ratings saved on this phone. The final change may differ.",
+    estimateNote: "Based on the ratings saved on this phone.",
     change: "{{name}}: from {{before}} to {{after}}, {{delta}}",
     confirmation:
       "Ratings change when {{first}} or {{second}} confirms, or automatically after 72 hours.",
@@ -57,7 +57,7 @@ export const logMatch = {
   },
   savedToast: "Result saved",
   resubmittedToast: "Result sent again",
-  queuedToast: "Result queued. We’ll send it as soon as we can.",
+  queuedToast: "Saved on this phone, ready to send",
   duplicate: {
     title: "Already logged?",
     message:

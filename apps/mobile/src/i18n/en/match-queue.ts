@@ -10,5 +10,5 @@ export const matchQueue = {
   discardTitle: "Discard this result?",
   discardMessage: "It was never saved, so you would have to enter it again.",
   sentToast: "Your queued result was sent",
-  rejectedToast: "A queued result wasn’t saved. {{message}}",
+  rejectedToast: "A queued result wasn’t saved",
 };

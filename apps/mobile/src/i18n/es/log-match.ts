@@ -44,13 +44,12 @@ export const logMatch: typeof english = {
       "No hemos podido guardar el resultado en este móvil. Libera espacio y vuelve a intentarlo.",
   },
   preview: {
-    won: "Habéis ganado {{score}}",
-    lost: "Habéis perdido {{score}}",
+    won: "Habéis ganado",
+    lost: "Habéis perdido",
     chance: "Teníais un {{chance}} de opciones",
     scopes: "Puntuación",
     estimate: "Estimación",
-    estimateNote:
-      "Calculado con las puntuaciones guardadas en este móvil. El cambio final puede variar.",
+    estimateNote: "Con las puntuaciones guardadas en este móvil.",
     change: "{{name}}: de {{before}} a {{after}}, {{delta}}",
     confirmation:
       "La puntuación cambia cuando {{first}} o {{second}} lo confirme, o automáticamente a las 72 horas.",
@@ -63,7 +62,7 @@ export const logMatch: typeof english = {
   },
   savedToast: "Resultado guardado",
   resubmittedToast: "Resultado reenviado",
-  queuedToast: "Resultado en cola. Lo enviaremos en cuanto podamos.",
+  queuedToast: "Guardado en el móvil, listo para enviar",
   duplicate: {
     title: "¿Ya está registrado?",
     message:

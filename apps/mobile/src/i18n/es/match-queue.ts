@@ -12,5 +12,5 @@ export const matchQueue: typeof english = {
   discardTitle: "¿Descartar este resultado?",
   discardMessage: "No llegó a guardarse, así que tendrías que anotarlo de nuevo.",
   sentToast: "Tu resultado en cola se ha enviado",
-  rejectedToast: "Un resultado en cola no se ha guardado. {{message}}",
+  rejectedToast: "Un resultado en cola no se ha guardado",
 };

@@ -109,7 +109,9 @@ export const matches: typeof english = {
     guest: "Invitado",
     noResultsTitle: "Ningún jugador coincide",
     noResultsMessage: "Revisa el nombre o prueba con otra liga.",
-    emptyTitle: "Aún no hay a quién elegir",
+    emptyTitle: "Al pádel se juega entre cuatro",
+    openLeague: "Abrir la liga",
+    findFriends: "Buscar amigos",
     emptyLeagueMessage:
       "Invita a más gente a la liga o pide a quien la administra que añada invitados.",
     emptyFriendlyMessage: "Añade amigos o únete a una liga para jugar con ellos.",
