@@ -100,12 +100,13 @@ _VISIBLE_SEASON_QUERY = (
 
 
 def get_standings(context: RequestContext, page: PageRequest, *, season_id: UUID) -> StandingsPage:
-    session, viewer = context.session, {"viewer_id": context.player_id}
-    season = session.execute(_VISIBLE_SEASON_QUERY, {"season_id": season_id, **viewer}).first()
+    # The most frequent read loads no entities, so it skips the ORM's layer.
+    connection, viewer = context.session.connection(), {"viewer_id": context.player_id}
+    season = connection.execute(_VISIBLE_SEASON_QUERY, {"season_id": season_id, **viewer}).first()
     if season is None:
         raise SeasonNotFoundError
     positions = get_page_positions(page)
-    rows = session.execute(
+    rows = connection.execute(
         _PAGE_QUERIES[season.status],
         {
             **_build_table_parameters(season_id, season.league_id),
