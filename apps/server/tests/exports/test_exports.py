@@ -9,7 +9,7 @@ from remontada.core.text import normalize_search_text
 from remontada.exports.csv_format import encode_csv, unescape_text
 from remontada.exports.roster import number_duplicate_names
 from tests.support.guests import list_guest_ids
-from tests.support.imports import HEADER, build_csv, import_file, preview_import
+from tests.support.imports import HEADER, build_csv, import_file, parse_file, preview_import
 from tests.support.leagues import create_friendship, create_league
 from tests.support.matches import get_standings, log_match, play_match
 from tests.support.players import read_json
@@ -133,3 +133,29 @@ def test_numbered_names_are_distinct_valid_guest_names(names):
 
     assert len({normalize_search_text(name) for name in unique_names}) == len(names)
     assert all(len(name) <= 30 for name in unique_names)
+
+
+@given(
+    st.lists(
+        st.sampled_from(
+            [
+                "Nan",
+                "007",
+                "🎾🎾",
+                "Ana-Mari",
+                "Gil, Ana",
+                "a;b;c",
+                '"Toño"',
+                "@ana",
+                "'=1",
+                "Total",
+            ]
+        ),
+        min_size=4,
+        max_size=4,
+    )
+)
+def test_unusual_names_are_imported_as_exported(names):
+    content = encode_csv([HEADER.split(","), ["2026-03-17", *names, "6-1"]])
+
+    assert parse_file(content).results == [("2026-03-17", names, [(6, 1)])]

@@ -29,6 +29,7 @@ def assert_read_without_questions(content):
         "Fecha,Jugador 1,Jugador 2,Jugador 1,Jugador 2,Resultado",
         "Fecha,Pareja 1,,Pareja 2,,Resultado",
         "Fecha,Pareja A,,Pareja B,,Resultado\n,Jugador 1,Jugador 2,Jugador 1,Jugador 2,",
+        "Fecha,Ganador 1,Ganador 2,Rival 1,Rival 2,Resultado",
         "Date,Winner 1,Winner 2,Loser 1,Loser 2,Score",
     ],
 )
@@ -116,6 +117,21 @@ def test_guessed_columns_need_confirmation(content):
     assert (parsed.results, parsed.open_questions) == ([RESULT], ["columns"])
 
 
+@pytest.mark.parametrize(
+    ("header", "cells"),
+    [
+        ("Set 1,Set 2 jugado", "6-3,6-4"),
+        ("Set 1,Set 2,Set 3,Set 4", "6-3,3-6,6-4,2-6"),
+        ("Set 1,Set 2,Tie break", "6-3,3-6,10-4"),
+        ("Pareja ganadora,Pareja perdedora,Resultado", f"{TEAMS},6-3"),
+    ],
+)
+def test_relevant_column_is_not_ignored_without_confirmation(header, cells):
+    content = f"Fecha,Pareja 1,Pareja 2,{header}\n2026-03-17,{TEAMS},{cells}"
+
+    assert parse_file(content).open_questions == ["columns"]
+
+
 def test_chosen_roles_replace_the_detected_ones():
     roles = {0: ColumnRole.TEAM_B, 1: ColumnRole.TEAM_A, 2: ColumnRole.SCORE}
 
@@ -168,5 +184,8 @@ def test_unquoted_commas_at_the_end_of_a_score_are_read_as_its_sets():
     assert_read_without_questions(build_csv(f"2026-03-17,{PLAYERS},6-3, 6-4"))
 
 
-def test_row_with_another_delimiter_is_refused_rather_than_skipped():
-    assert parse_file(build_csv(ROW, ROW, ROW.replace(",", ";"))).results[2] == "missing_player"
+@pytest.mark.parametrize("delimiter", [";", " "])
+def test_row_with_another_delimiter_is_refused_rather_than_skipped(delimiter):
+    content = build_csv(ROW, ROW, ROW.replace(",", delimiter))
+
+    assert parse_file(content).results[2] == "missing_player"

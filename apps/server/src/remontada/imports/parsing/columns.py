@@ -64,13 +64,13 @@ def read_layout(table: Table) -> Layout:
     sampled_rows = [row for row in data_rows if row.count_filled_cells() > 1]
 
     columns: list[Column] = []
-    for index, header in enumerate(_join_header_rows(header_rows, column_count)):
+    for index, own_header in enumerate(_join_header_rows(header_rows, column_count)):
         cells = (row.get_cell(index) for row in sampled_rows)
         filled_cells = (cell for cell in cells if cell and not is_placeholder(cell))
         samples = list(islice(filled_cells, _SAMPLE_CELL_COUNT))
         content = _classify_column(samples)
-        if not header and columns and _continues_merged_header(columns[-1], content):
-            header = columns[-1].header
+        is_merged = not own_header and columns and _continues_merged_header(columns[-1], content)
+        header = columns[-1].header if is_merged else own_header
         columns.append(Column(index, header, read_label(header), content, samples))
     return Layout(columns=columns, header_rows=header_rows, data_rows=data_rows)
 

@@ -20,7 +20,7 @@ SEASON_FIRST_MONTH = 9
 _SERIAL_EPOCH = date(1899, 12, 30)
 _SERIAL = re.compile(r"([3-5]\d{4})(?:[.,]\d+)?")
 _COMPACT = re.compile(r"(\d{4})(\d\d)(\d\d)")
-_TIME_OF_DAY = re.compile(r"(?:T|,? )(?:a las |at |- )?\d{1,2}(?::\d\d|h| ?[ap]m).*", re.I)
+_TIME_OF_DAY = re.compile(r"(?:T|,? )(?:a las |at |- )?\d{1,2}(?::\d\d|h| ?[ap]m).*", re.IGNORECASE)
 _FILLER_WORDS = frozenset({"de", "del", "of", "st", "nd", "rd", "th", "o"})
 
 MONTH_NUMBERS = {

@@ -13,13 +13,17 @@ from remontada.imports.parsing.tables import Table, collect_rows
 
 # In order of preference: a comma is the most likely to occur inside a cell.
 _DELIMITERS = "\t;|,"
+# The default of 0.2 mistakes a short list of accented names for binary data.
+_MAX_NOISE = 0.5
 _SAMPLE_LINE_COUNT = 200
 _MIN_RESULT_CELL_COUNT = 3
 
 
 def read_delimited_table(data: bytes, *, row_limit: int) -> Table:
     encodings = ["utf_8", "utf_16", "cp1252"]
-    decoded = charset_normalizer.from_bytes(data, cp_isolation=encodings).best()
+    decoded = charset_normalizer.from_bytes(
+        data, cp_isolation=encodings, threshold=_MAX_NOISE
+    ).best()
     if decoded is None:
         raise UnreadableFileError
     text = str(decoded)

@@ -1,5 +1,6 @@
 """Assigns a role to each column. What the headers leave open is a guess, to be confirmed."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 
@@ -36,10 +37,19 @@ def detect_roles(columns: list[Column]) -> Detection:
     _detect_date(columns, detection)
     _detect_score(detection.filter_unassigned(columns), detection)
     _detect_names(detection.filter_unassigned(columns), detection)
-    for column in detection.filter_unassigned(columns):
-        if column.content is Content.SCORE and not column.label.has_any(*_SCORE_TERMS):
-            detection.is_guess = detection.is_guess or not column.header
+    detection.is_guess |= any(map(_may_hold_sets, detection.filter_unassigned(columns)))
     return detection
+
+
+def _may_hold_sets(column: Column) -> bool:
+    """Ignoring a column of further sets would change results without any sign."""
+    label = column.label
+    if label.has_any(Term.TIE_BREAK):
+        # Ten points or more suggest a deciding super tie-break, not the detail of a 7-6 set.
+        return bool(column.samples) and all(re.search(r"\d\d", cell) for cell in column.samples)
+    has_games = column.content is Content.GAME_COUNT and label.set_number is not None
+    is_summary = label.is_recognized() and label.has_any(Term.SCORE, Term.SETS)
+    return (column.content is Content.SCORE or has_games) and not is_summary
 
 
 def _detect_date(columns: list[Column], detection: Detection) -> None:
@@ -139,30 +149,35 @@ def _get_side(column: Column) -> int:
 
 
 def _detect_names(columns: list[Column], detection: Detection) -> None:
-    has_losers = any(column.label.has_any(Term.LOSER) for column in columns)
     winners = [
         column
         for column in columns
-        if column.label.has_any(Term.WINNER)
-        and not column.label.has_any(*_SCORE_TERMS)
-        and not has_losers
+        if column.label.has_any(Term.WINNER) and not column.label.has_any(*_SCORE_TERMS)
     ]
+    # Beside a column of losers, or as a pair of columns, the winners are team A itself.
+    if len(winners) > 1 or any(column.label.has_any(Term.LOSER) for column in columns):
+        winners = []
     detection.assign_roles(winners, [ColumnRole.WINNER])
-    named = [
-        column
-        for column in columns
-        if column not in winners and column.content in (*_NAME_CONTENTS, Content.EMPTY)
-    ]
+    named = [column for column in columns if column not in winners and _may_hold_names(column)]
     labelled = [column for column in named if _is_name_label(column)]
     individual = [column for column in labelled if column.content is Content.PLAYER]
     # A sheet may also derive "Team A" from the players, or hold a standings table at the side.
     for candidates in (labelled, individual, [c for c in labelled if c.content is Content.TEAM]):
-        if len(candidates) in _NAME_ROLES_BY_COUNT and not _is_single_player(candidates):
+        if _can_hold_four_players(candidates):
             ordered = _order_by_team(candidates, detection)
             detection.assign_roles(ordered, _NAME_ROLES_BY_COUNT[len(candidates)])
             detection.is_guess |= len(labelled) >= 2 * len(candidates)
             return
     _guess_names(labelled if len(labelled) > len(PLAYER_ROLES) else named, detection)
+
+
+def _names_one_player(column: Column) -> bool:
+    """A header such as "Team A player 1" settles the role, whatever its names look like."""
+    return column.label.terms == {Term.TEAM, Term.PLAYER}
+
+
+def _may_hold_names(column: Column) -> bool:
+    return _names_one_player(column) or column.content in (*_NAME_CONTENTS, Content.EMPTY)
 
 
 def _is_name_label(column: Column) -> bool:
@@ -172,8 +187,17 @@ def _is_name_label(column: Column) -> bool:
     return label.is_recognized() and not label.has_any(*_SCORE_TERMS, Term.DATE, Term.DAY)
 
 
-def _is_single_player(columns: list[Column]) -> bool:
-    return len(columns) == 1 and columns[0].content is not Content.BOTH_TEAMS
+def _can_hold_four_players(columns: list[Column]) -> bool:
+    contents = {column.content for column in columns}
+    match len(columns):
+        case 1:
+            return contents == {Content.BOTH_TEAMS}
+        case 2:
+            return contents != {Content.PLAYER}
+        case 4:
+            return contents != {Content.TEAM} or all(map(_names_one_player, columns))
+        case _:
+            return False
 
 
 def _order_by_team(columns: list[Column], detection: Detection) -> list[Column]:

@@ -26,9 +26,10 @@ from remontada.imports.parsing.teams import read_both_teams, read_player, read_t
 from remontada.imports.parsing.words import is_placeholder, split_words
 from remontada.matches.score import SetGames, calculate_result
 
-# A lone cell with this many delimiters is a row that was not split, not a heading.
-_MIN_UNSPLIT_ROW_DELIMITER_COUNT = 3
-_TOTAL_LABEL = re.compile(r"((sub|grand )?total(s|es)?|suma?|average|media|promedio)\b", re.I)
+_WRITTEN_SET = re.compile(r"(?<![\d/-])([67] ?[-/:;,] ?[0-7]|[0-5] ?[-/:;,] ?[67])(?![\d/-])")
+_TOTAL_LABEL = re.compile(
+    r"((sub|grand )?total(s|es)?|suma?|average|media|promedio)\b", re.IGNORECASE
+)
 
 
 @dataclass(slots=True)
@@ -90,8 +91,8 @@ class RowReader:
     def _is_heading(self, row: TableRow) -> bool:
         """Tell whether the row holds no match: a title, a note, a total or an unused template."""
         if row.count_filled_cells() == 1:
-            delimiter_count = max(row.cells[-1].count(delimiter) for delimiter in ",;|/")
-            return delimiter_count < _MIN_UNSPLIT_ROW_DELIMITER_COUNT
+            # A lone cell with a set in it is a match that was not split into columns.
+            return is_full_date(row.cells[-1]) or not _WRITTEN_SET.search(row.cells[-1])
         has_names = any(row.get_cell(index) for index in self._name_indexes if index > 0)
         if not has_names and _TOTAL_LABEL.match(row.cells[0]):
             return True

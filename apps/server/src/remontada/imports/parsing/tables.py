@@ -52,6 +52,8 @@ def collect_rows(lines: Iterable[tuple[int, Sequence[str]]], *, row_limit: int) 
 
 def _clean_cell(text: str) -> str:
     """Collapse whitespace but keep line breaks, which can separate two partners."""
-    visible_text = unicodedata.normalize("NFC", _INVISIBLE_CHARACTERS.sub("", text))
+    # Cut first: every cell of a workbook can refer to one shared string of several megabytes.
+    visible_text = _INVISIBLE_CHARACTERS.sub("", text[:MAX_CELL_LENGTH])
     lines = (" ".join(line.split()) for line in visible_text.splitlines())
-    return "\n".join(line for line in lines if line)[:MAX_CELL_LENGTH].rstrip()
+    cleaned = unicodedata.normalize("NFC", "\n".join(line for line in lines if line))
+    return cleaned[:MAX_CELL_LENGTH]

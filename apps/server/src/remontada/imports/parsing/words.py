@@ -4,7 +4,9 @@ from functools import lru_cache
 from remontada.core.text import normalize_search_text
 
 # What people and spreadsheet formulas leave in a cell that has no value.
-_PLACEHOLDER = re.compile(r"[-\u2010-\u2015?_. ]*|n/a|null|nan|#[a-z/0¡¿]+[!?]|#n/[ad]", re.I)
+_PLACEHOLDER = re.compile(
+    r"[-\u2010-\u2015?_. ]*|n/a|(?-i:NULL|NaN)|#[a-z/0¡¿]+[!?]|#n/[ad]", re.IGNORECASE
+)
 
 
 def is_placeholder(cell: str) -> bool:

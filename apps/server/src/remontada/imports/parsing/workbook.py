@@ -21,6 +21,7 @@ MAX_CELL_TAG_COUNT = 1_000_000
 # Styles and other metadata become Python objects, which cost far more per tag than cells.
 MAX_METADATA_TAG_COUNT = 50_000
 MAX_SHEET_COUNT = 50
+MAX_TOTAL_ROW_COUNT = 50_000
 # Empty rows take no space in the file, but each one is an iteration.
 MAX_LINE_NUMBER = 100_000
 
@@ -79,6 +80,8 @@ def _read_sheets(data: bytes, *, row_limit: int) -> list[Table]:
             )
             rows = collect_rows(_format_lines(values), row_limit=row_limit)
             tables.append(Table(name=sheet.title, rows=rows))
+            if sum(len(table.rows) for table in tables) > MAX_TOTAL_ROW_COUNT:
+                raise WorkbookTooLargeError
     return tables
 
 
