@@ -13,3 +13,5 @@ export { invites } from "./invites";
 export { leagueSettings } from "./league-settings";
 export { leagues } from "./leagues";
 export { seasons } from "./seasons";
+export { home } from "./home";
+export { friends } from "./friends";

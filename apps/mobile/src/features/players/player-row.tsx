@@ -1,0 +1,22 @@
+import type { PlayerSummary } from "@remontada/api-client";
+import { Avatar, ListRow, type ListRowProps } from "@remontada/ui";
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+
+interface PlayerRowProps extends Partial<ListRowProps> {
+  player: PlayerSummary;
+}
+
+/** A row with the player's avatar and name that opens their profile. */
+export function PlayerRow({ player, ...rowProps }: PlayerRowProps): ReactElement {
+  const router = useRouter();
+
+  return (
+    <ListRow
+      leading={<Avatar person={player} size={38} />}
+      title={player.displayName}
+      onPress={() => router.push(`/players/${player.id}`)}
+      {...rowProps}
+    />
+  );
+}

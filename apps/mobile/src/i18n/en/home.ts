@@ -1,0 +1,17 @@
+export const home = {
+  greeting: "Hi, {{name}}",
+  globalRating: "Global rating",
+  rank_one: "#{{rank}} of {{total}} player",
+  rank_other: "#{{rank}} of {{total}} players",
+  unranked: "Play your first match to get ranked",
+  lastChange: "{{delta}} in your last match",
+  rankClimb_one: "Up {{count}} place",
+  rankClimb_other: "Up {{count}} places",
+  moreActions_one: "Show {{count}} more",
+  moreActions_other: "Show {{count}} more",
+  joinRequests_one: "{{count}} player wants to join",
+  joinRequests_other: "{{count}} players want to join",
+  pendingTitle: "Waiting for others",
+  seeAll: "See all",
+  loadError: "We couldn’t load your home screen",
+};
