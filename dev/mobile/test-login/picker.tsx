@@ -29,7 +29,6 @@ export function TestLoginPicker(): ReactElement {
         {DEMO_PLAYER_NAMES.map((name) => (
           <ListRow
             key={name}
-            aria-label={name}
             leading={<Avatar person={{ id: name, displayName: name }} />}
             title={name}
             hasChevron

@@ -32,6 +32,12 @@ describe("invalidateForEvent", () => {
     ["another match", confirmation, getMatchKey("match-2"), false],
     ["the event's standings", confirmation, getStandingsKey("season-1"), true],
     ["another season's standings", confirmation, getStandingsKey("season-2"), false],
+    [
+      "standings, for a friendly",
+      { type: "match.confirmed", seasonId: null },
+      getStandingsKey("season-1"),
+      false,
+    ],
     ["Home", confirmation, getHomeQueryKey(), true],
     ["an unrelated operation", confirmation, listClubsQueryKey(), false],
     [

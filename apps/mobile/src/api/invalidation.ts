@@ -1,5 +1,5 @@
 import type { RealtimeEvent } from "@remontada/api-client";
-import type { QueryClient, QueryKey } from "@tanstack/react-query";
+import type { Query, QueryClient, QueryKey } from "@tanstack/react-query";
 
 import { parseQueryKey, type QueryOperationId } from "./query-key";
 
@@ -69,6 +69,8 @@ const MEMBERSHIP_QUERIES: QueryOperationId[] = [
   "browseLeagues",
   "getHome",
   "getLeague",
+  "listGuestClaims",
+  "listGuests",
   "listMembers",
 ];
 
@@ -118,12 +120,20 @@ function isAffected(queryKey: QueryKey, event: ChangeEvent): boolean {
     return false;
   }
   const parameters = { ...request?.path, ...request?.query };
-  return SCOPE_PARAMETERS.every(
-    (name) => !event[name] || !parameters[name] || parameters[name] === event[name],
-  );
+  return SCOPE_PARAMETERS.every((name) => {
+    // A confirmed friendly has a null league and season, and changes no league's data.
+    const isUnknown = event.type === "match.confirmed" ? event[name] === undefined : !event[name];
+    return isUnknown || !parameters[name] || parameters[name] === event[name];
+  });
 }
 
 /** Marks the queries that `event` affects as stale. Resolves when the mounted ones have refetched. */
-export function invalidateForEvent(queryClient: QueryClient, event: ChangeEvent): Promise<void> {
-  return queryClient.invalidateQueries({ predicate: (query) => isAffected(query.queryKey, event) });
+export async function invalidateForEvent(
+  queryClient: QueryClient,
+  event: ChangeEvent,
+): Promise<void> {
+  const predicate = (query: Query): boolean => isAffected(query.queryKey, event);
+  // Invalidation does not restart a first load, whose response may predate the event.
+  await queryClient.cancelQueries({ predicate, type: "active" });
+  await queryClient.invalidateQueries({ predicate });
 }

@@ -171,6 +171,15 @@ describe("realtime", () => {
     expect(apiMock.getRequests("getOwnPlayer")).toHaveLength(1);
   });
 
+  it("restarts a first load that an event interrupts", async () => {
+    const { realtime } = await renderApp("/notifications");
+
+    realtime.emit("notification.created");
+    await advanceTime(1);
+
+    expect(apiMock.getRequests("listNotifications")).toHaveLength(2);
+  });
+
   it("refetches after the socket reconnects", async () => {
     const { realtime } = await renderApp("/settings");
 
@@ -221,17 +230,18 @@ describe("realtime", () => {
 
 describe("error boundary", () => {
   const renderError = new Error("Render failed");
+  let consoleSpy: jest.SpyInstance;
 
   beforeEach(() => {
     // React logs every error that a boundary catches.
-    jest.spyOn(console, "error").mockImplementation(() => undefined);
+    consoleSpy = jest.spyOn(console, "error").mockImplementation(() => undefined);
     jest.spyOn(appearanceSettings, "AppearanceSettings").mockImplementation(() => {
       throw renderError;
     });
   });
 
   afterEach(() => {
-    jest.mocked(console.error).mockRestore();
+    consoleSpy.mockRestore();
     jest.mocked(appearanceSettings.AppearanceSettings).mockRestore();
   });
 

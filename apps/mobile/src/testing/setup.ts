@@ -15,3 +15,6 @@ jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageCode: "en", languageTag: "en-GB", regionCode: "ES" }],
   getCalendars: () => [{ timeZone: "Europe/Madrid" }],
 }));
+
+// React's development build captures a stack for every element, at Jest's default depth of 100.
+Error.stackTraceLimit = 12;

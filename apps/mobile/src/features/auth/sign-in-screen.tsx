@@ -89,7 +89,13 @@ export function SignInScreen(): ReactElement {
           <Text variant="caption" color="$onHeroMuted" textAlign="center" marginTop={16}>
             {t("auth.free")}
           </Text>
-          <XStack flexWrap="wrap" columnGap={20} justifyContent="center" marginTop={-6}>
+          <XStack
+            flexWrap="wrap"
+            columnGap={isNarrow ? 12 : 20}
+            marginHorizontal={-20}
+            justifyContent="center"
+            marginTop={-6}
+          >
             {(["privacy", "terms"] as const).map((page) => (
               <TextLink
                 key={page}

@@ -1,5 +1,5 @@
 import type { ClubSummary } from "@remontada/api-client";
-import { IconTile, ListGroup, ListRow, Note, SearchField, Text } from "@remontada/ui";
+import { EmptyState, IconTile, ListGroup, ListRow, SearchField, Text } from "@remontada/ui";
 import MapPin from "lucide-react-native/icons/map-pin";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import type { ReactElement } from "react";
@@ -62,7 +62,15 @@ export function ClubSearch({
         renderItem={renderClub}
         keyExtractor={(club) => club.id}
         header={query === "" ? suggestions : null}
-        empty={<Note message={t("clubs.noResults")} />}
+        empty={
+          <EmptyState
+            variant="screen"
+            icon={MapPin}
+            title={t("clubs.noResults")}
+            message={t("clubs.noResultsHint")}
+          />
+        }
+        errorTitle={t("clubs.loadError")}
         errorVariant="card"
         contentContainerStyle={{ flexGrow: 1 }}
       />

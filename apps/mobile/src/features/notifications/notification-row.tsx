@@ -1,5 +1,5 @@
 import type { NotificationKind, NotificationView } from "@remontada/api-client";
-import { Avatar, type IconComponent, IconTile, ListRow, Pill, type Tone } from "@remontada/ui";
+import { Avatar, type IconComponent, IconTile, ListRow, type Tone, YStack } from "@remontada/ui";
 import { useRouter } from "expo-router";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import Bell from "lucide-react-native/icons/bell";
@@ -36,8 +36,8 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, isNew }: NotificationRowProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatRelativeTime } = useFormatters();
-  const { kind, actor, league, createdAt } = notification;
+  const { formatDateTime, formatRelativeTime } = useFormatters();
+  const { kind, actor, league, scheduledAt, createdAt } = notification;
   const href = getNotificationHref(notification);
   const tile = TILES[kind];
 
@@ -54,8 +54,24 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
         actor: actor?.displayName ?? t("notifications.unknownActor"),
       })}
       titleLineCount={4}
-      subtitle={[formatRelativeTime(createdAt), league?.name].filter(Boolean).join(" · ")}
-      trailing={isNew && <Pill tone="accent" label={t("notifications.unread")} />}
+      overline={[scheduledAt && formatDateTime(scheduledAt), league?.name]
+        .filter(Boolean)
+        .join(" · ")}
+      subtitle={formatRelativeTime(createdAt)}
+      trailing={
+        isNew && (
+          <YStack
+            accessible
+            role="img"
+            aria-label={t("notifications.unread")}
+            width={10}
+            height={10}
+            marginHorizontal={4}
+            borderRadius="$pill"
+            backgroundColor="$primary"
+          />
+        )
+      }
       hasChevron={href !== null && !isNew}
       isHighlighted={isNew}
       onPress={href === null ? undefined : () => router.navigate(href)}

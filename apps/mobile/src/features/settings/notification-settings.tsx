@@ -66,7 +66,7 @@ export function NotificationSettings({ player }: { player: OwnPlayer }): ReactEl
           <SwitchRow
             icon={Mail}
             title={t("settings.email")}
-            subtitle={t("settings.emailHint", { email: player.email })}
+            subtitle={t("settings.emailHint")}
             value={pendingSettings.emailEnabled ?? player.emailEnabled}
             onChange={(emailEnabled) => mutate({ body: { emailEnabled } })}
           />
