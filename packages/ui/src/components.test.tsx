@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Modal } from "react-native";
 
 import {
@@ -9,6 +9,7 @@ import {
   DeltaPill,
   Dialog,
   dismissToast,
+  ListRow,
   SelectField,
   Sheet,
   showToast,
@@ -26,7 +27,7 @@ function Provider({ children }: { children: ReactNode }) {
   );
 }
 
-function renderUi(element: React.ReactElement) {
+function renderUi(element: ReactElement) {
   render(element, { wrapper: Provider });
 }
 
@@ -71,6 +72,13 @@ test("initials keep a character outside the basic plane whole", () => {
   renderUi(<Avatar person={{ id: "1", displayName: "🎾 ortega ruiz" }} />);
 
   expect(screen.getByText("🎾O", { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test("a row with a spoken summary is one screen reader stop, named by the summary", () => {
+  renderUi(<ListRow title="Sara" aria-label="Number 3, Sara" onPress={jest.fn()} />);
+
+  expect(screen.getByRole("button", { name: "Number 3, Sara" })).toBeOnTheScreen();
+  expect(screen.queryByRole("img")).toBeNull();
 });
 
 test("a counting number ends on its new value", async () => {

@@ -117,7 +117,7 @@ export function AvatarStack({
             borderRadius={size / 2}
             borderWidth={1}
             borderStyle="dashed"
-            borderColor="$muted"
+            borderColor={background === "hero" ? "$onHeroMuted" : "$muted"}
           />
         </YStack>
       ))}

@@ -51,7 +51,7 @@ export function NavigationHeader({
 
   return (
     <XStack minHeight={50} paddingHorizontal={6} gap={4} alignItems="center">
-      <XStack flexGrow={1} flexBasis={0} minWidth={MIN_TOUCH_SIZE}>
+      <XStack flexGrow={1}>
         <IconButton
           variant="plain"
           icon={backIcon === "back" ? ChevronLeft : X}
@@ -60,18 +60,15 @@ export function NavigationHeader({
         />
       </XStack>
       {title ? (
-        <Heading level={1} flexShrink={1} maxWidth="72%" numberOfLines={1}>
+        <Heading level={1} flexShrink={1} numberOfLines={1}>
           {title}
         </Heading>
       ) : null}
-      <XStack
-        flexGrow={1}
-        flexBasis={0}
-        minWidth={MIN_TOUCH_SIZE}
-        alignItems="center"
-        justifyContent="flex-end"
-      >
-        {trailing}
+      <XStack flexGrow={1} justifyContent="flex-end">
+        {/* As wide as the back button even when empty, which centres the title. */}
+        <XStack minWidth={MIN_TOUCH_SIZE} alignItems="center">
+          {trailing}
+        </XStack>
       </XStack>
     </XStack>
   );

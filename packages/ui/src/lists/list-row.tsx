@@ -73,7 +73,7 @@ export function ListRow({
           </Text>
         ) : null}
         <Text
-          variant={icon && !subtitle ? "body" : "bodyStrong"}
+          variant={icon ? "body" : "bodyStrong"}
           color={`$${foreground}`}
           numberOfLines={titleLineCount}
         >
@@ -88,9 +88,11 @@ export function ListRow({
         )}
       </YStack>
       {value ? (
-        <Text color="$muted" maxWidth="45%" numberOfLines={1}>
-          {value}
-        </Text>
+        <YStack maxWidth="48%">
+          <Text color="$muted" numberOfLines={1}>
+            {value}
+          </Text>
+        </YStack>
       ) : null}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="muted" />}

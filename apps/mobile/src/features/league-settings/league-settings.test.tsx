@@ -143,6 +143,16 @@ describe("ending the season", () => {
     ]);
   });
 
+  test("a retry after a lost response opens the summary", async () => {
+    apiMock.fail("startSeason", { status: 409, code: "season_already_ended" });
+    await renderApp(SETTINGS_URL);
+
+    await pressButton(/^End the season/);
+    await pressButton("End season");
+
+    expect(getCurrentPath()).toBe("/leagues/crew/seasons/season-2");
+  });
+
   test("the ended season's summary opens", async () => {
     const podium = buildStandings([MARCO, LUCIA, SARA]).items;
     apiMock.respond("startSeason", buildSeason({ id: "season-3", name: "Season 3", number: 3 }));

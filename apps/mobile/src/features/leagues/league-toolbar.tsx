@@ -1,5 +1,5 @@
 import type { LeagueDetail, SeasonView } from "@remontada/api-client";
-import { Icon, Text, XStack } from "@remontada/ui";
+import { Icon, Text, XStack, YStack } from "@remontada/ui";
 import Globe from "lucide-react-native/icons/globe";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactElement } from "react";
@@ -19,22 +19,26 @@ export function LeagueToolbar({
   onSelectSeason,
 }: LeagueToolbarProps): ReactElement {
   const { t } = useTranslation();
-  const facts = [
-    t(`leagues.visibility.${league.visibility}`),
-    t(`common.category.${league.category}`),
-    league.club?.name,
-  ];
 
   return (
     <XStack gap={9} alignItems="center">
       <XStack maxWidth="52%">
         <SeasonPicker leagueId={league.id} season={season} onSelect={onSelectSeason} />
       </XStack>
-      <XStack flex={1} gap={4} alignItems="center">
+      <XStack flex={1} gap={5} alignItems="center">
         <Icon icon={league.visibility === "private" ? Lock : Globe} size={13} color="muted" />
-        <Text variant="caption" color="$muted" flex={1} numberOfLines={2}>
-          {facts.filter(Boolean).join(" · ")}
-        </Text>
+        <YStack flex={1}>
+          <Text
+            variant="caption"
+            color="$muted"
+            numberOfLines={1}
+          >{`${t(`leagues.visibility.${league.visibility}`)} · ${t(`common.category.${league.category}`)}`}</Text>
+          {league.club && (
+            <Text variant="caption" color="$muted" numberOfLines={1}>
+              {league.club.name}
+            </Text>
+          )}
+        </YStack>
       </XStack>
     </XStack>
   );

@@ -13,7 +13,7 @@ export function ChampionCard({ season, champion }: ChampionCardProps): ReactElem
   const { t } = useTranslation();
 
   return (
-    <HeroCard courtLines="screen" gap={18} paddingVertical={22}>
+    <HeroCard gap={18} paddingVertical={22}>
       <YStack alignItems="center" gap={4}>
         <Icon icon={Crown} size={30} color="gold" />
         <YStack

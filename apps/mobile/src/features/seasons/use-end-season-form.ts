@@ -4,6 +4,7 @@ import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { parseApiError } from "../../api/api-error";
 import { useApiMutation } from "../../api/use-api-mutation";
 import { showServerErrors } from "../../components/server-errors";
 import { getLeagueEvent } from "../leagues/league-event";
@@ -30,7 +31,13 @@ export function useEndSeasonForm(
   const mutation = useApiMutation(startSeasonMutation(), {
     getEvent: getLeagueEvent,
     onSuccess: onEnded,
-    onError: (error) => showServerErrors(form, error),
+    onError(error) {
+      if (parseApiError(error).code === "season_already_ended") {
+        onEnded();
+      } else {
+        showServerErrors(form, error);
+      }
+    },
     showsErrorToast: false,
   });
 

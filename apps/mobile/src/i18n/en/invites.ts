@@ -26,7 +26,7 @@ export const invites = {
   },
   join: {
     title: "Join a league",
-    hint: "Enter the 8-character code, or paste the link you were sent.",
+    hint: "Type the 8 characters, or paste the link.",
     code: "Invite code",
     placeholder: "···· ····",
     paste: "Paste",

@@ -24,7 +24,7 @@ export const leagueSettings = {
   },
   standingsPage: {
     title: "Standings page",
-    hint: "A read-only web page for people without the app. Anyone with the link can see names and ratings.",
+    hint: "For people without the app. Anyone with the link can see names and ratings.",
     share: "Share the page",
     shareMessage: "{{league}} standings: {{url}}",
     revokeTitle: "Turn off the standings page?",

@@ -29,7 +29,7 @@ export const invites: typeof english = {
   },
   join: {
     title: "Unirme a una liga",
-    hint: "Introduce el código de 8 caracteres o pega el enlace que te han enviado.",
+    hint: "Escribe los 8 caracteres o pega el enlace.",
     code: "Código de invitación",
     placeholder: "···· ····",
     paste: "Pegar",

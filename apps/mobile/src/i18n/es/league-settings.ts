@@ -26,7 +26,7 @@ export const leagueSettings: typeof english = {
   },
   standingsPage: {
     title: "Página de clasificación",
-    hint: "Una página web de solo lectura para quien no tiene la app. Cualquiera con el enlace ve los nombres y las puntuaciones.",
+    hint: "Para quien no tiene la app. Cualquiera con el enlace ve los nombres y las puntuaciones.",
     share: "Compartir la página",
     shareMessage: "Clasificación de {{league}}: {{url}}",
     revokeTitle: "¿Desactivar la página de clasificación?",

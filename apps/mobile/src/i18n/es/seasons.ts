@@ -27,7 +27,7 @@ export const seasons: typeof english = {
     submit: "Terminar temporada",
   },
   summary: {
-    title: "Resumen de temporada",
+    title: "Resumen",
     loadError: "No hemos podido cargar esta temporada",
     notFound: "No encontramos esta temporada",
     champion: "Gana {{season}}",

@@ -28,6 +28,10 @@ export function MemberList({ league }: { league: LeagueDetail }): ReactElement {
   const closeOverlay = (): void => setOverlay(null);
 
   function openActions(selectedPlayer: PlayerSummary): void {
+    if (selectedPlayer.kind === "guest") {
+      router.push(`/leagues/${league.id}/guests`);
+      return;
+    }
     setPlayer(selectedPlayer);
     setOverlay("actions");
   }
@@ -78,13 +82,11 @@ export function MemberList({ league }: { league: LeagueDetail }): ReactElement {
         title={player?.displayName ?? ""}
       >
         <ListGroup>
-          {player?.kind === "account" && (
-            <ListRow
-              icon={ShieldCheck}
-              title={t("leagues.members.makeAdmin")}
-              onPress={() => setOverlay("transfer")}
-            />
-          )}
+          <ListRow
+            icon={ShieldCheck}
+            title={t("leagues.members.makeAdmin")}
+            onPress={() => setOverlay("transfer")}
+          />
           <ListRow
             icon={UserMinus}
             title={t("leagues.members.remove")}
