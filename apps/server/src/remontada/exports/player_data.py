@@ -10,11 +10,11 @@ from remontada.auth.dependencies import RequestContext
 from remontada.auth.models import Identity
 from remontada.clubs.models import Club
 from remontada.exports.csv_format import CsvRow, format_score
-from remontada.exports.results import select_slot_player_ids
 from remontada.exports.seasons import MATCH_HEADER
 from remontada.friendships.models import Block, Friendship
 from remontada.leagues.access import build_league_visible_filter
 from remontada.leagues.models import League, Membership
+from remontada.matches.access import select_slot_player_ids
 from remontada.matches.models import RESULT_STATUSES, Match, MatchPlayer, MatchStatus
 from remontada.moderation.models import Report
 from remontada.players.models import Player

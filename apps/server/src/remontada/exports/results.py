@@ -4,11 +4,11 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, ScalarSelect, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import Session
 
-from remontada.matches.models import Match, MatchPlayer
+from remontada.matches.access import select_slot_player_ids
+from remontada.matches.models import Match
 from remontada.matches.score import SetGames
 from remontada.players.models import Player
 from remontada.ratings.scopes import RatingScope
@@ -19,13 +19,6 @@ class StoredResult:
     played_at: datetime
     player_ids: Sequence[UUID]
     sets: tuple[SetGames, ...]
-
-
-def select_slot_player_ids() -> ScalarSelect[Sequence[UUID]]:
-    """The player ids of the enclosing query's Match, in slot order."""
-    slot = aliased(MatchPlayer)
-    player_ids = func.array_agg(aggregate_order_by(slot.player_id, slot.slot))
-    return select(player_ids).where(slot.match_id == Match.id).scalar_subquery()
 
 
 def load_results(session: Session, *conditions: ColumnElement[bool]) -> list[StoredResult]:

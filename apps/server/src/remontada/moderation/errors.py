@@ -2,10 +2,7 @@ from remontada.core.errors import ApiError
 from remontada.core.localization import LocalizedText
 
 
-class ReportTargetNotFoundError(ApiError):
+class ReportedClubNotFoundError(ApiError):
     status_code = 404
-    code = "report_target_not_found"
-    message = LocalizedText(
-        en="What you want to report no longer exists.",
-        es="Lo que quieres denunciar ya no existe.",
-    )
+    code = "club_not_found"
+    message = LocalizedText(en="That club no longer exists.", es="Ese club ya no existe.")

@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Exists, delete, exists, func, or_, select, update
+from sqlalchemy import delete, func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -9,12 +9,13 @@ from remontada.auth.dependencies import RequestContext
 from remontada.clubs.models import Club
 from remontada.core.clock import get_current_time
 from remontada.core.rate_limits import REPORT_QUOTA, consume_quota
-from remontada.leagues.access import build_league_visible_filter
+from remontada.leagues.access import get_visible_league
 from remontada.leagues.models import League
-from remontada.moderation.errors import ReportTargetNotFoundError
+from remontada.matches.player_access import get_visible_player
+from remontada.moderation.errors import ReportedClubNotFoundError
 from remontada.moderation.models import OPEN_REPORT_PREDICATE, Report, ReportTarget
 from remontada.moderation.schemas import ReportRequest
-from remontada.players.models import Player, PlayerKind
+from remontada.players.models import Player
 
 
 @dataclass(frozen=True)
@@ -27,8 +28,7 @@ class OpenReport:
 def create_report(context: RequestContext, request: ReportRequest) -> None:
     """Store the report. Reporting the same thing again updates the reporter's open report."""
     session = context.session
-    if not session.scalar(select(_build_visibility_check(request, context.player_id))):
-        raise ReportTargetNotFoundError
+    _require_visible_target(session, request, context.player_id)
     consume_quota(session, context.settings, REPORT_QUOTA, context.player_id)
     details = {"reason": request.reason, "comment": request.comment or None}
     session.execute(
@@ -76,19 +76,13 @@ def erase_reports(session: Session, *, player_id: UUID) -> None:
     )
 
 
-def _build_visibility_check(request: ReportRequest, reporter_id: UUID) -> Exists:
+def _require_visible_target(session: Session, request: ReportRequest, reporter_id: UUID) -> None:
     """A report must not reveal that a private league or one of its guests exists."""
-    is_league_visible = build_league_visible_filter(reporter_id)
     match request.target_type:
-        case ReportTarget.CLUB:
-            return exists().where(Club.id == request.target_id)
-        case ReportTarget.LEAGUE:
-            return exists().where(League.id == request.target_id, is_league_visible)
         case ReportTarget.PLAYER:
-            is_visible_guest = exists().where(
-                League.id == Player.guest_league_id, is_league_visible
-            )
-            return exists().where(
-                Player.id == request.target_id,
-                or_(Player.kind == PlayerKind.ACCOUNT, is_visible_guest),
-            )
+            get_visible_player(session, player_id=request.target_id, viewer_id=reporter_id)
+        case ReportTarget.LEAGUE:
+            get_visible_league(session, league_id=request.target_id, player_id=reporter_id)
+        case ReportTarget.CLUB:
+            if session.get(Club, request.target_id) is None:
+                raise ReportedClubNotFoundError

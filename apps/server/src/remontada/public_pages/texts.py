@@ -41,10 +41,10 @@ LABELS = {
     "won_short": LocalizedText(en="W", es="PG"),
     "rating": LocalizedText(en="Rating", es="Puntuación"),
     "rating_short": LocalizedText(en="Rating", es="Punt."),
-    "win": LocalizedText(en="Win", es="Victoria"),
-    "win_short": LocalizedText(en="W", es="V"),
-    "loss": LocalizedText(en="Loss", es="Derrota"),
-    "loss_short": LocalizedText(en="L", es="D"),
+    "win": LocalizedText(en="Win", es="Ganado"),
+    "win_short": LocalizedText(en="W", es="G"),
+    "loss": LocalizedText(en="Loss", es="Perdido"),
+    "loss_short": LocalizedText(en="L", es="P"),
 }
 
 INVITE_NOT_FOUND_TITLE = LocalizedText(en="Code not found", es="Código no encontrado")
