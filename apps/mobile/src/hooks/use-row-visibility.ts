@@ -1,17 +1,24 @@
+import { useScreenScrollProps } from "@remontada/ui";
 import { useCallback, useState } from "react";
 import type { FlatListProps, ViewToken } from "react-native";
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
+/** Lets the last row scroll clear of a `PinnedRow`. */
+const PINNED_ROW_CLEARANCE = 76;
 
 interface RowVisibility<Item> {
   /** False until the list has measured its rows. */
   isOffScreen: boolean;
   /** Spread on the list. */
-  listProps: Pick<FlatListProps<Item>, "onViewableItemsChanged" | "viewabilityConfig">;
+  listProps: Pick<
+    FlatListProps<Item>,
+    "onViewableItemsChanged" | "viewabilityConfig" | "contentContainerStyle"
+  >;
 }
 
 /** Tracks whether the list row with `rowKey` is out of view, also when its page is not loaded. */
 export function useRowVisibility<Item>(rowKey: string): RowVisibility<Item> {
+  const { contentContainerStyle } = useScreenScrollProps();
   const [isOffScreen, setIsOffScreen] = useState(false);
   const onViewableItemsChanged = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<Item>[] }) =>
@@ -21,6 +28,10 @@ export function useRowVisibility<Item>(rowKey: string): RowVisibility<Item> {
 
   return {
     isOffScreen,
-    listProps: { onViewableItemsChanged, viewabilityConfig: VIEWABILITY_CONFIG },
+    listProps: {
+      onViewableItemsChanged,
+      viewabilityConfig: VIEWABILITY_CONFIG,
+      contentContainerStyle: [contentContainerStyle, { paddingBottom: PINNED_ROW_CLEARANCE }],
+    },
   };
 }

@@ -29,7 +29,8 @@ export function SwitchRow({
       {...rowProps}
       actions={
         <Switch
-          aria-label={rowProps.title}
+          // `Switch` does not translate `aria-label` for the platform.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Switch } from "react-native";
 
 import {
   advanceTime,
@@ -21,6 +22,12 @@ import {
 import { buildMatch } from "../../testing/match-fixtures";
 
 const SETTINGS_URL = "/leagues/crew/settings";
+
+/** Reads the `Switch` component: its host view names the value differently on each platform. */
+function getSwitchValue(label: string) {
+  return screen.UNSAFE_getAllByType(Switch).find(({ props }) => props.accessibilityLabel === label)
+    ?.props.value;
+}
 
 async function setSwitch(label: string, value: boolean) {
   fireEvent(await screen.findByLabelText(label), "valueChange", value);
@@ -62,7 +69,7 @@ test("a switch returns to the stored value when saving fails", async () => {
 
   await setSwitch("Approve new members", true);
 
-  expect(screen.getByLabelText("Approve new members")).toHaveProp("value", false);
+  expect(getSwitchValue("Approve new members")).toBe(false);
 });
 
 test("a regenerated code replaces the old one", async () => {

@@ -1,5 +1,6 @@
 import type { LeagueDetail } from "@remontada/api-client";
 import { ListGroup, ListRow } from "@remontada/ui";
+import { useRouter } from "expo-router";
 import MapPin from "lucide-react-native/icons/map-pin";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Tag from "lucide-react-native/icons/tag";
@@ -8,13 +9,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isViewerMember } from "../leagues/league-roles";
-import { useProfileOpener } from "../leagues/use-profile-opener";
 import { LeaveLeagueRow } from "./exit-rows";
 
 /** The read-only view for everyone but the admin. */
 export function MemberSettings({ league }: { league: LeagueDetail }): ReactElement {
   const { t } = useTranslation();
-  const openAdminProfile = useProfileOpener(league.admin);
+  const router = useRouter();
 
   return (
     <>
@@ -35,7 +35,7 @@ export function MemberSettings({ league }: { league: LeagueDetail }): ReactEleme
           title={t("leagues.role.admin")}
           value={league.admin.displayName}
           hasChevron
-          onPress={openAdminProfile}
+          onPress={() => router.push(`/players/${league.admin.id}`)}
         />
       </ListGroup>
       {isViewerMember(league) && (

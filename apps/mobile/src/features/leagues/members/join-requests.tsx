@@ -1,22 +1,12 @@
 import type { LeagueMember } from "@remontada/api-client";
-import {
-  Button,
-  IconButton,
-  ListGroup,
-  SectionHeading,
-  showToast,
-  SkeletonGroup,
-  SkeletonRows,
-  useIsNarrow,
-} from "@remontada/ui";
-import Check from "lucide-react-native/icons/check";
-import X from "lucide-react-native/icons/x";
+import { ListGroup, SectionHeading, showToast, SkeletonGroup, SkeletonRows } from "@remontada/ui";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getPageItems } from "../../../api/pagination";
 import { NextPageLink } from "../../../components/next-page-link";
 import { QueryBoundary } from "../../../components/query-boundary";
+import { RequestButtons } from "../../../components/request-buttons";
 import { MemberRow } from "./member-row";
 import { useApproveMember, useMembers, useRemoveMember } from "./use-members";
 
@@ -28,7 +18,6 @@ function JoinRequestRow({
   member: LeagueMember;
 }): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
   const name = member.player.displayName;
   const path = { leagueId, playerId: member.player.id };
   const approveMutation = useApproveMember(() =>
@@ -37,36 +26,24 @@ function JoinRequestRow({
   const rejectMutation = useRemoveMember(() =>
     showToast({ message: t("leagues.members.rejected"), tone: "neutral" }),
   );
-  const approveName = t("leagues.members.approvePlayer", { name });
-  const approveProps = {
-    isLoading: approveMutation.isPending,
-    isDisabled: rejectMutation.isPending,
-    onPress: () => approveMutation.mutate({ path }),
-  };
 
   return (
     <MemberRow
       member={member}
       actions={
-        <>
-          <IconButton
-            icon={X}
-            label={t("leagues.members.rejectPlayer", { name })}
-            isLoading={rejectMutation.isPending}
-            isDisabled={approveMutation.isPending}
-            onPress={() => rejectMutation.mutate({ path })}
-          />
-          {isNarrow ? (
-            <IconButton variant="primary" icon={Check} label={approveName} {...approveProps} />
-          ) : (
-            <Button
-              size="small"
-              label={t("leagues.members.approve")}
-              aria-label={approveName}
-              {...approveProps}
-            />
-          )}
-        </>
+        <RequestButtons
+          acceptText={t("leagues.members.approve")}
+          accept={{
+            label: t("leagues.members.approvePlayer", { name }),
+            isPending: approveMutation.isPending,
+            onPress: () => approveMutation.mutate({ path }),
+          }}
+          decline={{
+            label: t("leagues.members.rejectPlayer", { name }),
+            isPending: rejectMutation.isPending,
+            onPress: () => rejectMutation.mutate({ path }),
+          }}
+        />
       }
     />
   );

@@ -1,27 +1,25 @@
 import type { LeagueMember } from "@remontada/api-client";
-import { Avatar, ListRow, type ListRowProps, Pill } from "@remontada/ui";
+import { type ListRowProps, Pill } from "@remontada/ui";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormatters } from "../../../hooks/use-formatters";
 import { useViewerId } from "../../../stores/session";
-import { useProfileOpener } from "../use-profile-opener";
+import { PlayerRow } from "../../players/player-row";
 
 interface MemberRowProps extends Pick<ListRowProps, "actions" | "onPress" | "isDisabled"> {
   member: LeagueMember;
 }
 
-export function MemberRow({ member, onPress, ...rowProps }: MemberRowProps): ReactElement {
+export function MemberRow({ member, ...rowProps }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDecimal } = useFormatters();
   const viewerId = useViewerId();
   const { player, level, globalRating, isAdmin } = member;
-  const openProfile = useProfileOpener(player);
 
   return (
-    <ListRow
-      leading={<Avatar person={player} size={40} />}
-      title={player.displayName}
+    <PlayerRow
+      player={player}
       subtitle={
         level === null
           ? t("leagues.role.guest")
@@ -30,7 +28,6 @@ export function MemberRow({ member, onPress, ...rowProps }: MemberRowProps): Rea
       trailing={isAdmin && <Pill tone="accent" label={t("leagues.role.admin")} />}
       {...rowProps}
       isHighlighted={player.id === viewerId}
-      onPress={onPress ?? openProfile}
     />
   );
 }

@@ -3,7 +3,6 @@ import {
   Avatar,
   CountingNumber,
   FormMarkers,
-  ListRow,
   MedalRank,
   Text,
   useIsNarrow,
@@ -15,7 +14,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
 import { useViewerId } from "../../../stores/session";
-import { useProfileOpener } from "../use-profile-opener";
+import { PlayerRow } from "../../players/player-row";
 
 interface ColumnWidths {
   count: number;
@@ -69,7 +68,7 @@ export function StandingsTableRow({ row }: { row: StandingsRow }): ReactElement 
   const viewerId = useViewerId();
   const isNarrow = useIsNarrow();
   const widths = useColumnWidths();
-  const openProfile = useProfileOpener(row.player);
+
   const countProps = {
     width: widths.count,
     color: "$muted",
@@ -79,9 +78,9 @@ export function StandingsTableRow({ row }: { row: StandingsRow }): ReactElement 
   } as const;
 
   return (
-    <ListRow
+    <PlayerRow
       aria-label={describeRow(row, t)}
-      title={row.player.displayName}
+      player={row.player}
       subtitle={
         row.rank === null ? (
           t("leagues.standings.noMatches")
@@ -112,7 +111,6 @@ export function StandingsTableRow({ row }: { row: StandingsRow }): ReactElement 
         </XStack>
       }
       isHighlighted={row.player.id === viewerId}
-      onPress={openProfile}
     />
   );
 }
