@@ -23,7 +23,7 @@ const { result } = concurrently(
     {
       name: "api",
       // Listens on every interface, so that a phone on the same network reaches it.
-      command: `${python} -m uvicorn remontada_dev.api:application --host 0.0.0.0 --port ${API_PORT} --reload --reload-dir apps/server/src --reload-dir dev/server`,
+      command: `${python} -m uvicorn remontada_dev.api:application --host 0.0.0.0 --port ${API_PORT} --ws-max-size 1024 --ws-per-message-deflate false --reload --reload-dir apps/server/src --reload-dir dev/server`,
       env: PYTHON_ENVIRONMENT,
     },
     {

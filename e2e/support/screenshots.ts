@@ -41,7 +41,8 @@ function listVariants(language: string) {
 }
 
 async function captureVariants(page: Page, name: string, language: string): Promise<void> {
-  const feature = path.parse(test.info().file).name;
+  const [scenarioFile = ""] = test.info().titlePath;
+  const feature = path.parse(scenarioFile).name;
   for (const { id, theme, viewport } of listVariants(language)) {
     await page.emulateMedia({ colorScheme: theme });
     await page.setViewportSize(viewport);
