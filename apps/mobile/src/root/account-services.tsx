@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { MatchQueueSender } from "../features/match-queue/match-queue-sender";
 import { RealtimeSync } from "../features/realtime/realtime-sync";
 import { ReminderSync } from "../features/reminders/reminder-sync";
+import { SchedulePrefetch } from "../features/schedule/schedule-prefetch";
 import { DeviceSettingsSync } from "../features/settings/device-settings-sync";
 
 /** Background work that runs while a player is signed in. */
@@ -15,6 +16,7 @@ export function AccountServices(): ReactElement | null {
     <>
       <RealtimeSync />
       <ReminderSync />
+      <SchedulePrefetch />
       <MatchQueueSender />
       <DeviceSettingsSync />
     </>

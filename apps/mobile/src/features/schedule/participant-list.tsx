@@ -40,7 +40,7 @@ export function ParticipantList({ match }: { match: ScheduledMatch }): ReactElem
         trailing={
           <Pill tone={RESPONSE_TONES[response]} label={t(`schedule.responses.${response}`)} />
         }
-        onPress={player.kind === "account" ? () => router.push(`/players/${player.id}`) : undefined}
+        onPress={() => router.push(`/players/${player.id}`)}
       />
     );
   }

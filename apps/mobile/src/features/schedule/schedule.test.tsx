@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import type { Gateways } from "../../gateways";
 import {
@@ -14,6 +15,7 @@ import {
   pressButton,
   renderApp,
   SARA,
+  setOnline,
 } from "../../testing";
 import { buildMatch, buildMatchOptions, buildPlayerOption } from "../../testing/match-fixtures";
 import { buildScheduledMatch, type ScheduledMatchOptions } from "../../testing/schedule-fixtures";
@@ -67,6 +69,16 @@ describe("the Schedule tab", () => {
     await pressButton("Add score");
 
     expect(getCurrentUrl()).toBe("/matches/log?scheduledMatchId=match-1");
+  });
+
+  test("opens offline although only Home was visited", async () => {
+    apiMock.respond("listScheduledMatches", buildPage([buildScheduledMatch()]));
+    await renderApp("/");
+    await setOnline(false);
+
+    act(() => router.navigate("/matches"));
+
+    expect(await screen.findByText("All 4 are in")).toBeVisible();
   });
 
   test("offers to schedule a match when it is empty", async () => {
