@@ -1,8 +1,7 @@
-import type { Page } from "@playwright/test";
-
 import { addGuest, startSeason } from "../../packages/api-client/src/generated";
 import { createPlayer } from "../support/accounts";
 import { expect } from "../support/fixtures";
+import { pressButton } from "../support/league-steps";
 import {
   createLeagueOfFour,
   logConfirmedMatch,
@@ -15,10 +14,6 @@ import { defineScenario } from "../support/screenshots";
 
 const PATH = "/matches/log";
 const OTHER_PLAYERS = ["Marco Peña", "Sara Núñez", "Diego Ríos"];
-
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 defineScenario("entering a result", async ({ openPhone, t, capture }) => {
   const { league, members } = await createLeagueOfFour();
@@ -37,7 +32,7 @@ defineScenario("entering a result", async ({ openPhone, t, capture }) => {
     .getByRole("dialog")
     .getByRole("button", { name: t("common.close") })
     .click();
-  await clickButton(page, t("logMatch.review"));
+  await pressButton(page, t("logMatch.review"));
   await capture(page, "incomplete");
 
   await page
@@ -49,13 +44,13 @@ defineScenario("entering a result", async ({ openPhone, t, capture }) => {
   await capture(page, "invalid-set");
   await pressScoreKeys(page, [4]);
   await capture(page, "form");
-  await clickButton(page, t("logMatch.review"));
+  await pressButton(page, t("logMatch.review"));
   await expect(page.getByRole("img", { name: /^Marco Peña: / })).toBeVisible();
   await capture(page, "preview");
   await page.keyboard.press("Escape");
   await page.getByText(t("matches.pairing.apply")).scrollIntoViewIfNeeded();
   await capture(page, "pairing-suggestion");
-  await clickButton(page, t("common.close"));
+  await pressButton(page, t("common.close"));
   await capture(page, "discard-dialog");
 });
 
@@ -64,11 +59,28 @@ defineScenario("a super tie-break with long names", async ({ openPhone, t, captu
   const page = await openPhone(members[0], { path: PATH });
   await pickPlayers(page, LONG_NAMES.memberNames.slice(1));
   await pressScoreKeys(page, [6, 3, 4, 6]);
-  await clickButton(page, t("logMatch.superTieBreakWinner", { team: "María / Francisco" }));
+  await pressButton(page, t("logMatch.superTieBreakWinner", { team: "María / Francisco" }));
   await capture(page, "super-tie-break");
-  await clickButton(page, t("logMatch.review"));
+  await pressButton(page, t("logMatch.review"));
   await expect(page.getByRole("img", { name: /^Bartolomé.*: / })).toBeVisible();
   await capture(page, "preview-long-names");
+});
+
+defineScenario("a match against two guests", async ({ openPhone, t, capture }) => {
+  const { league, members } = await createLeagueOfFour();
+  const guestNames = ["Iker Soto", "Nora Vidal"];
+  for (const name of guestNames) {
+    await addGuest({ client: members[0].client, path: { leagueId: league.id }, body: { name } });
+  }
+  const page = await openPhone(members[0], { path: PATH });
+  await pickPlayers(page, ["Marco Peña", ...guestNames]);
+  await pressScoreKeys(page, [6, 3, 6, 4]);
+  await pressButton(page, t("logMatch.review"));
+  await expect(page.getByRole("img", { name: /^Marco Peña: / })).toBeVisible();
+  await capture(page, "preview-guests");
+  await pressButton(page, t("logMatch.preview.save"));
+  await expect(page.getByText(t("matches.notes.guestOpponents"))).toBeVisible();
+  await capture(page, "season-only-match");
 });
 
 defineScenario("a duplicate", async ({ openPhone, t, capture }) => {
@@ -78,8 +90,8 @@ defineScenario("a duplicate", async ({ openPhone, t, capture }) => {
   const page = await openPhone(lucia, { path: PATH });
   await pickPlayers(page, OTHER_PLAYERS);
   await pressScoreKeys(page, [6, 3, 6, 4]);
-  await clickButton(page, t("logMatch.review"));
-  await clickButton(page, t("logMatch.preview.save"));
+  await pressButton(page, t("logMatch.review"));
+  await pressButton(page, t("logMatch.preview.save"));
   await expect(page.getByText(t("logMatch.duplicate.title"))).toBeVisible();
   await capture(page, "duplicate-dialog");
 });
@@ -91,9 +103,9 @@ defineScenario("the offline queue", async ({ openPhone, t, capture }) => {
   await pickPlayers(page, OTHER_PLAYERS);
   await page.context().setOffline(true);
   await pressScoreKeys(page, [7, 5, 6, 2]);
-  await clickButton(page, t("logMatch.review"));
+  await pressButton(page, t("logMatch.review"));
   await capture(page, "preview-estimate");
-  await clickButton(page, t("logMatch.preview.save"));
+  await pressButton(page, t("logMatch.preview.save"));
   await expect(page.getByText(t("matchQueue.estimatedChange"))).toBeVisible();
   await capture(page, "queued");
 
@@ -105,10 +117,10 @@ defineScenario("the offline queue", async ({ openPhone, t, capture }) => {
   await page.context().setOffline(false);
   await expect(page.getByText(t("matchQueue.notSaved"), { exact: true })).toBeVisible();
   await capture(page, "draft");
-  await clickButton(page, t("matchQueue.discard"));
+  await pressButton(page, t("matchQueue.discard"));
   await capture(page, "draft-discard-dialog");
-  await clickButton(page, t("common.cancel"));
-  await clickButton(page, t("common.edit"));
+  await pressButton(page, t("common.cancel"));
+  await pressButton(page, t("common.edit"));
   await expect(page.getByText(t("logMatch.review"))).toBeVisible();
   await capture(page, "draft-form");
 });

@@ -1,9 +1,20 @@
 import { randomUUID } from "node:crypto";
 
-import { confirmMatch, startSeason } from "../../packages/api-client/src/generated";
+import {
+  confirmMatch,
+  getMatch,
+  type MatchDetail,
+  startSeason,
+} from "../../packages/api-client/src/generated";
 import { createPlayer, signIn } from "../support/accounts";
+import { API_URL } from "../support/environment";
 import { expect } from "../support/fixtures";
-import { createLeagueOfFour, LONG_NAMES, logPendingMatch } from "../support/leagues";
+import {
+  createLeagueOfFour,
+  LONG_NAMES,
+  logConfirmedMatch,
+  logPendingMatch,
+} from "../support/leagues";
 import { failRequests, stallRequests } from "../support/network";
 import { defineScenario } from "../support/screenshots";
 
@@ -49,6 +60,10 @@ defineScenario("disputing a result", async ({ openPhone, t, capture }) => {
   await opponent.getByRole("button", { name: t("matches.dispute.submit") }).click();
   await expect(logger.getByRole("button", { name: t("matches.actions.resubmit") })).toBeVisible();
   await capture(logger, "disputed");
+  await logger.getByRole("button", { name: t("matches.actions.resubmit") }).click();
+  await expect(logger.getByText(t("logMatch.review"))).toBeVisible();
+  await capture(logger, "edit-form");
+  await logger.getByRole("button", { name: t("common.close") }).click();
 
   await logger.getByRole("button", { name: t("matches.actions.delete") }).click();
   await capture(logger, "delete-dialog");
@@ -73,6 +88,28 @@ defineScenario("confirmed after its season closed", async ({ openPhone, t, captu
   const page = await openPhone(members[0], { path: `/matches/${match.id}` });
   await expect(page.getByText(t("matches.changes.title"))).toBeVisible();
   await capture(page, "closed-season");
+});
+
+defineScenario("confirmed automatically", async ({ openPhone, t, capture }) => {
+  const { league, members } = await createLeagueOfFour();
+  const { id } = await logConfirmedMatch({ seasonId: league.activeSeason.id, lineup: members });
+  const { data: match } = await getMatch({ client: members[2].client, path: { matchId: id } });
+  // The server's clock cannot be moved 72 hours from here, so the response is edited.
+  const json: MatchDetail = {
+    ...match,
+    confirmedBy: null,
+    isAutoConfirmed: true,
+    actions: ["dispute"],
+  };
+  const page = await openPhone(members[2], {
+    path: `/matches/${id}`,
+    beforeLoad: (newPage) =>
+      newPage.route(`${API_URL}/matches/${id}`, (route) => route.fulfill({ json })),
+  });
+  await expect(page.getByText(t("matches.notes.disputeWindow"))).toBeVisible();
+  await capture(page, "auto-confirmed");
+  await page.getByRole("button", { name: t("matches.actions.dispute"), exact: true }).click();
+  await capture(page, "dispute-auto-confirmed-sheet");
 });
 
 defineScenario("results and a confirmed match", async ({ openPhone, t, capture }) => {

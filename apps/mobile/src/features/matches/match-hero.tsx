@@ -34,14 +34,19 @@ export function MatchHero({ match }: { match: MatchView }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatDay } = useFormatters();
   const { contextName } = useMatchCaptions(match);
-  const scoreSize = useIsNarrow() && match.sets.length === 3 ? 32 : 42;
+  const isNarrow = useIsNarrow();
+  const scoreSize = isNarrow && match.sets.length === 3 ? 32 : 42;
   const winner = match.winner ?? "A";
   // A spreadsheet gives the day but not the time.
   const formatPlayedAt = match.isImported ? formatDay : formatDateTime;
-  const details = [contextName, match.playedAt && formatPlayedAt(match.playedAt), match.club?.name];
+  const timeAndClub = [match.playedAt && formatPlayedAt(match.playedAt), match.club?.name]
+    .filter(Boolean)
+    .join(" · ");
+  // Details that need two lines break after the league, not inside the date or the club.
+  const separator = contextName.length + timeAndClub.length > (isNarrow ? 34 : 45) ? "\n" : " · ";
 
   return (
-    <HeroCard courtLines="centered" paddingHorizontal={16} gap={12}>
+    <HeroCard courtLines="centered" paddingHorizontal={16} paddingBottom={26} gap={12}>
       <XStack justifyContent="center">
         <MatchStatusPill match={match} />
       </XStack>
@@ -69,7 +74,7 @@ export function MatchHero({ match }: { match: MatchView }): ReactElement {
         </XStack>
       </SpokenSummary>
       <Text variant="caption" color="$onHeroMuted" textAlign="center">
-        {details.filter(Boolean).join(" · ")}
+        {`${contextName}${separator}${timeAndClub}`}
       </Text>
     </HeroCard>
   );

@@ -31,7 +31,7 @@ export const matches = {
   deletedToast: "Match deleted",
   dispute: {
     title: "Dispute this result?",
-    pendingMessage: "No rating changes until {{name}} corrects it and sends it again.",
+    pendingMessage: "Ratings stay as they are until {{name}} corrects it and sends it again.",
     confirmedMessage: "It was confirmed automatically. Disputing it reverses its rating changes.",
     reason: "What’s wrong? (optional)",
     reasonPlaceholder: "The second set was 7-5",
@@ -40,7 +40,7 @@ export const matches = {
   },
   delete: {
     title: "Delete this match?",
-    unconfirmedMessage: "It will disappear for all four players. No rating changes.",
+    unconfirmedMessage: "It will disappear for all four players. Ratings stay as they are.",
     confirmedMessage:
       "Its rating changes will be reversed and later matches recalculated. This can’t be undone.",
   },
@@ -86,7 +86,7 @@ export const matches = {
     margin_other: "{{count}}-game margin",
   },
   ratingMove: {
-    title: "Your global rating",
+    title: "Global rating after this match",
     summary: "Your global rating went from {{before}} to {{after}}",
     won: "Well played!",
     upset: "What an upset!",

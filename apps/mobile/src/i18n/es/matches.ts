@@ -88,7 +88,7 @@ export const matches: typeof english = {
     margin_other: "{{count}} juegos de margen",
   },
   ratingMove: {
-    title: "Tu puntuación global",
+    title: "Puntuación global tras el partido",
     summary: "Tu puntuación global ha pasado de {{before}} a {{after}}",
     won: "¡Bien jugado!",
     upset: "¡Menuda sorpresa!",
