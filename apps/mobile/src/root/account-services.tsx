@@ -6,6 +6,7 @@ import { RealtimeSync } from "../features/realtime/realtime-sync";
 import { ReminderSync } from "../features/reminders/reminder-sync";
 import { SchedulePrefetch } from "../features/schedule/schedule-prefetch";
 import { DeviceSettingsSync } from "../features/settings/device-settings-sync";
+import { TabPrefetch } from "./tab-prefetch";
 
 /** Background work that runs while a player is signed in. */
 export function AccountServices(): ReactElement | null {
@@ -19,6 +20,7 @@ export function AccountServices(): ReactElement | null {
       <SchedulePrefetch />
       <MatchQueueSender />
       <DeviceSettingsSync />
+      <TabPrefetch />
     </>
   );
 }

@@ -9,6 +9,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isViewerMember } from "../leagues/league-roles";
+import { ReportRow } from "../moderation/report-controls";
 import { LeaveLeagueRow } from "./exit-rows";
 
 /** The read-only view for everyone but the admin. */
@@ -38,11 +39,10 @@ export function MemberSettings({ league }: { league: LeagueDetail }): ReactEleme
           onPress={() => router.push(`/players/${league.admin.id}`)}
         />
       </ListGroup>
-      {isViewerMember(league) && (
-        <ListGroup>
-          <LeaveLeagueRow league={league} />
-        </ListGroup>
-      )}
+      <ListGroup>
+        <ReportRow subject={{ type: "league", id: league.id, name: league.name }} />
+        {isViewerMember(league) && <LeaveLeagueRow league={league} />}
+      </ListGroup>
     </>
   );
 }

@@ -14,6 +14,7 @@ import { useTranslation } from "react-i18next";
 
 import { StackScreen } from "../../components/stack-screen";
 import { ResultList } from "../matches/result-list";
+import { ReportButton } from "../moderation/report-controls";
 import { ScheduleList } from "../schedule/schedule-list";
 import { useSelectedSeason } from "../seasons/use-seasons";
 import { LeagueBoundary } from "./league-boundary";
@@ -45,13 +46,15 @@ function LeagueContent({
       title={league.name}
       updatedAt={updatedAt}
       trailing={
-        isViewerMember(league) && (
+        isViewerMember(league) ? (
           <IconButton
             variant="plain"
             icon={Settings}
             label={t("leagueSettings.title")}
             onPress={() => router.push(`/leagues/${league.id}/settings`)}
           />
+        ) : (
+          <ReportButton subject={{ type: "league", id: league.id, name: league.name }} />
         )
       }
       footer={<LeagueFooter league={league} tab={tab} />}

@@ -14,8 +14,6 @@ export const friends = {
   acceptPlayer: "Accept {{name}}",
   declinePlayer: "Decline {{name}}",
   cancelPlayer: "Cancel your request to {{name}}",
-  cancelRequest: "Cancel request",
-  remove: "Remove friend",
   removePlayer: "Remove {{name}}",
   removeTitle: "Remove {{name}}?",
   removeMessage:

@@ -15,3 +15,6 @@ export { leagues } from "./leagues";
 export { seasons } from "./seasons";
 export { home } from "./home";
 export { friends } from "./friends";
+export { rankings } from "./rankings";
+export { players } from "./players";
+export { moderation } from "./moderation";

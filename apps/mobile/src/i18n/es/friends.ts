@@ -16,8 +16,6 @@ export const friends: typeof english = {
   acceptPlayer: "Aceptar a {{name}}",
   declinePlayer: "Rechazar a {{name}}",
   cancelPlayer: "Cancelar tu solicitud a {{name}}",
-  cancelRequest: "Cancelar solicitud",
-  remove: "Quitar de amigos",
   removePlayer: "Quitar a {{name}}",
   removeTitle: "¿Quitar a {{name}}?",
   removeMessage:

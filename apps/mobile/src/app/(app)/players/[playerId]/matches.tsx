@@ -1,0 +1,1 @@
+export { PlayerMatchesScreen as default } from "../../../../features/players/player-matches-screen";

@@ -1,0 +1,50 @@
+import { IconButton, ListRow } from "@remontada/ui";
+import Flag from "lucide-react-native/icons/flag";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ReportSheet } from "./report-sheet";
+import type { ReportSubject } from "./use-report-form";
+
+interface ReportControlProps {
+  subject: ReportSubject;
+}
+
+/** A row for a `ListGroup` that opens the report sheet. */
+export function ReportRow({ subject }: ReportControlProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <ListRow
+        icon={Flag}
+        title={t(`moderation.report.action.${subject.type}`)}
+        isDestructive
+        onPress={() => setIsOpen(true)}
+      />
+      <ReportSheet subject={subject} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
+
+/** An icon button for a header or a list row that opens the report sheet. */
+export function ReportButton({ subject }: ReportControlProps): ReactElement {
+  const { t } = useTranslation();
+  // Null until the first press: every row of a long list would otherwise mount a form.
+  const [isOpen, setIsOpen] = useState<boolean | null>(null);
+
+  return (
+    <>
+      <IconButton
+        variant="plain"
+        icon={Flag}
+        label={t("moderation.report.actionFor", { name: subject.name })}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen !== null && (
+        <ReportSheet subject={subject} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

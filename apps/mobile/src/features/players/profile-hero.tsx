@@ -1,0 +1,80 @@
+import type { PlayerProfile } from "@remontada/api-client";
+import {
+  Avatar,
+  Heading,
+  HeroCard,
+  Icon,
+  type IconComponent,
+  type Stat,
+  StatCells,
+  Text,
+  useIsNarrow,
+  XStack,
+  YStack,
+} from "@remontada/ui";
+import type { TFunction } from "i18next";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Trophy from "lucide-react-native/icons/trophy";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { formatLevel } from "../../format/levels";
+import { useFormatters } from "../../hooks/use-formatters";
+
+function describeProfile({ kind, level, hand, style }: PlayerProfile, t: TFunction): string {
+  if (kind !== "account") {
+    return t(`players.${kind}`);
+  }
+  const parts = [
+    level !== null && t("friends.level", { level: formatLevel(level) }),
+    hand && t(`players.hand.${hand}`),
+    style && t(`players.style.${style}`),
+  ];
+  return parts.filter(Boolean).join(" · ");
+}
+
+function IconCaption({ icon, text }: { icon: IconComponent; text: string }): ReactElement {
+  return (
+    <XStack gap={4} alignItems="center">
+      <Icon icon={icon} size={13} color="onHeroMuted" />
+      <Text variant="caption" color="$onHeroMuted" flex={1} numberOfLines={2}>
+        {text}
+      </Text>
+    </XStack>
+  );
+}
+
+export function ProfileHero({ player }: { player: PlayerProfile }): ReactElement {
+  const { t } = useTranslation();
+  const { formatInteger } = useFormatters();
+  const isNarrow = useIsNarrow();
+  const { homeClub, rank } = player;
+  const ratings: Stat[] = [
+    { label: t("rankings.global"), value: player.globalRating, color: "accent" },
+    ...player.categoryRatings.map(({ category, rating }) => ({
+      label: t(`common.category.${category}`),
+      value: rating,
+    })),
+  ];
+
+  return (
+    <HeroCard gap={16} paddingHorizontal={isNarrow ? 16 : 20}>
+      <XStack gap={12} alignItems="center">
+        <Avatar person={player} size={isNarrow ? 52 : 64} />
+        <YStack flex={1} gap={2}>
+          <Heading variant="subtitle" color="$onHero" numberOfLines={3}>
+            {player.displayName}
+          </Heading>
+          <Text variant="caption" color="$onHeroMuted">
+            {describeProfile(player, t)}
+          </Text>
+          {homeClub && <IconCaption icon={MapPin} text={`${homeClub.name}, ${homeClub.city}`} />}
+          {rank !== null && (
+            <IconCaption icon={Trophy} text={t("players.rank", { rank: formatInteger(rank) })} />
+          )}
+        </YStack>
+      </XStack>
+      {player.kind !== "former" && <StatCells stats={ratings} isOnHero />}
+    </HeroCard>
+  );
+}

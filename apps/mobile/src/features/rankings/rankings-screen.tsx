@@ -1,0 +1,112 @@
+import type { Category, RankingAudience, RankingRow } from "@remontada/api-client";
+import {
+  Banner,
+  Button,
+  ChipGroup,
+  EmptyState,
+  PinnedRow,
+  SegmentedTabs,
+  SkeletonGroup,
+  SkeletonRows,
+  useScreenScrollProps,
+  YStack,
+} from "@remontada/ui";
+import { useRouter } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
+import Users from "lucide-react-native/icons/users";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { PaginatedList } from "../../components/paginated-list";
+import { SlidingCell } from "../../components/sliding-cell";
+import { TabScreen } from "../../components/tab-screen";
+import { useRowVisibility } from "../../hooks/use-row-visibility";
+import { useViewerId } from "../../stores/session";
+import { RankingListRow } from "./ranking-list-row";
+import { RatingHistoryCard } from "./rating-history-card";
+import { useRankings, useRatingHistory } from "./use-rankings";
+
+const AUDIENCES: RankingAudience[] = ["friends", "all"];
+const CATEGORIES: Category[] = ["men", "women", "mixed", "open"];
+/** Lets the last row scroll clear of the pinned one. */
+const PINNED_ROW_CLEARANCE = 80;
+
+export function RankingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const [audience, setAudience] = useState<RankingAudience>("all");
+  const [category, setCategory] = useState<Category>();
+  const query = useRankings(audience, category);
+  const historyQuery = useRatingHistory(category);
+  const { isOffScreen, listProps } = useRowVisibility<RankingRow>(useViewerId());
+  const { contentContainerStyle } = useScreenScrollProps();
+  const firstPage = query.data?.pages[0];
+  const viewerRow = firstPage?.items.length ? firstPage.viewerRow : undefined;
+
+  const header = (
+    <>
+      <RatingHistoryCard query={historyQuery} category={category} />
+      <SegmentedTabs
+        label={t("rankings.audience.label")}
+        options={AUDIENCES.map((value) => ({ value, label: t(`rankings.audience.${value}`) }))}
+        value={audience}
+        onChange={setAudience}
+      />
+      <ChipGroup<Category | "global">
+        label={t("rankings.category")}
+        options={[
+          { value: "global", label: t("rankings.global") },
+          ...CATEGORIES.map((value) => ({ value, label: t(`common.category.${value}`) })),
+        ]}
+        value={category ?? "global"}
+        onChange={(value) => setCategory(value === "global" ? undefined : value)}
+      />
+      {audience === "friends" && firstPage?.items.length === 1 && (
+        <Banner
+          tone="primary"
+          icon={Users}
+          message={t("rankings.noFriends")}
+          action={{ label: t("rankings.findFriends"), onPress: () => router.navigate("/friends") }}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <TabScreen title={t("common.tabs.rankings")} updatedAt={query.dataUpdatedAt}>
+      <YStack flex={1} position="relative">
+        <PaginatedList
+          {...listProps}
+          query={query}
+          keyExtractor={(row) => row.player.id}
+          renderItem={(row) => <RankingListRow row={row} />}
+          CellRendererComponent={SlidingCell}
+          contentContainerStyle={{ ...contentContainerStyle, paddingBottom: PINNED_ROW_CLEARANCE }}
+          onRefresh={historyQuery.refetch}
+          header={header}
+          skeleton={
+            <SkeletonGroup>
+              <SkeletonRows hasRank />
+            </SkeletonGroup>
+          }
+          empty={
+            <EmptyState title={t("rankings.emptyTitle")} message={t("rankings.emptyMessage")}>
+              <Button
+                icon={Plus}
+                label={t("matches.logMatch")}
+                onPress={() => router.push("/matches/log")}
+              />
+            </EmptyState>
+          }
+          errorTitle={t("rankings.loadError")}
+          errorVariant="card"
+        />
+        {viewerRow && isOffScreen && (
+          <PinnedRow>
+            <RankingListRow row={viewerRow} />
+          </PinnedRow>
+        )}
+      </YStack>
+    </TabScreen>
+  );
+}

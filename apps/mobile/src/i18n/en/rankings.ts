@@ -1,0 +1,32 @@
+export const rankings = {
+  audience: { label: "Players to rank", friends: "Friends", all: "All players" },
+  category: "Category",
+  global: "Global",
+  row: "Rank {{rank}}, {{name}}, rating {{rating}}",
+  unrankedRow: "{{name}}, not ranked yet",
+  unranked: "No matches yet",
+  emptyTitle: "Nobody is ranked yet",
+  emptyMessage: "The first confirmed match starts this ranking.",
+  noFriends: "Add friends to see how you compare.",
+  findFriends: "Find friends",
+  loadError: "We couldn’t load the rankings",
+  history: {
+    title: "Your rating",
+    categoryTitle: "Your rating · {{category}}",
+    empty: "Your chart starts with your first confirmed match.",
+    loadError: "We couldn’t load your rating history.",
+    viewMatch: "View match",
+    trend: {
+      matches_one: "{{delta}} in {{count}} match",
+      matches_other: "{{delta}} in {{count}} matches",
+      weeks_one: "{{delta}} in {{count}} week",
+      weeks_other: "{{delta}} in {{count}} weeks",
+      months_one: "{{delta}} in {{count}} month",
+      months_other: "{{delta}} in {{count}} months",
+    },
+    summary_one: "Rating history: from {{first}} to {{last}} in {{count}} match.",
+    summary_other:
+      "Rating history: from {{first}} to {{last}} over {{count}} matches. Highest {{highest}}, lowest {{lowest}}.",
+    point: "{{date}}: {{rating}}, {{delta}}",
+  },
+};
