@@ -2,6 +2,8 @@ import type { ComponentType } from "react";
 
 export interface DateTimeDialogProps {
   isOpen: boolean;
+  /** Skips the time, which then stays that of `value`. */
+  isDateOnly?: boolean;
   value: Date;
   minimumDate: Date;
   maximumDate: Date;

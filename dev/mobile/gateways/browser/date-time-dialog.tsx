@@ -8,6 +8,7 @@ function formatInputValue(date: Date): string {
 }
 
 function InputContent({
+  isDateOnly,
   value,
   minimumDate,
   maximumDate,
@@ -18,15 +19,17 @@ function InputContent({
   const colors = useColors();
   const themeName = useThemeName();
   const [draft, setDraft] = useState(formatInputValue(value));
+  const inputLength = isDateOnly ? "YYYY-MM-DD".length : undefined;
+  const omittedTime = isDateOnly ? formatInputValue(value).slice(inputLength) : "";
 
   return (
     <>
       <input
-        type="datetime-local"
+        type={isDateOnly ? "date" : "datetime-local"}
         aria-label={title}
-        value={draft}
-        min={formatInputValue(minimumDate)}
-        max={formatInputValue(maximumDate)}
+        value={draft.slice(0, inputLength)}
+        min={formatInputValue(minimumDate).slice(0, inputLength)}
+        max={formatInputValue(maximumDate).slice(0, inputLength)}
         onChange={(event) => setDraft(event.target.value)}
         style={{
           padding: 15,
@@ -41,7 +44,7 @@ function InputContent({
       <Button
         label={confirmLabel}
         isDisabled={draft === ""}
-        onPress={() => onConfirm(new Date(draft))}
+        onPress={() => onConfirm(new Date(draft.slice(0, inputLength) + omittedTime))}
       />
     </>
   );

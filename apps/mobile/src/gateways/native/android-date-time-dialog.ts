@@ -7,12 +7,24 @@ import type { DateTimeDialogProps } from "../date-time-picker";
 /** Android has no combined picker: this opens a date dialog, then a time dialog. */
 export function AndroidDateTimeDialog({
   isOpen,
+  isDateOnly,
   value,
   minimumDate,
   maximumDate,
   onConfirm,
   onCancel,
 }: DateTimeDialogProps): null {
+  function openTimeDialog(pickedDay: Date): void {
+    DateTimePickerAndroid.open({
+      mode: "time",
+      value: pickedDay,
+      is24Hour: getCalendars()[0].uses24hourClock ?? true,
+      onDismiss: onCancel,
+      onError: onCancel,
+      onValueChange: (_event, pickedTime) => onConfirm(pickedTime),
+    });
+  }
+
   const openDialogs = useEffectEvent((): void => {
     DateTimePickerAndroid.open({
       mode: "date",
@@ -21,15 +33,8 @@ export function AndroidDateTimeDialog({
       maximumDate,
       onDismiss: onCancel,
       onError: onCancel,
-      onValueChange: (_dateEvent, pickedDay) =>
-        DateTimePickerAndroid.open({
-          mode: "time",
-          value: pickedDay,
-          is24Hour: getCalendars()[0].uses24hourClock ?? true,
-          onDismiss: onCancel,
-          onError: onCancel,
-          onValueChange: (_timeEvent, pickedTime) => onConfirm(pickedTime),
-        }),
+      onValueChange: (_event, pickedDay) =>
+        isDateOnly ? onConfirm(pickedDay) : openTimeDialog(pickedDay),
     });
   });
 

@@ -226,6 +226,16 @@ describe("date and time dialogs", () => {
     expect(props.onConfirm.mock.calls).toEqual([[PICKED_TIME]]);
   });
 
+  test("Android skips the time dialog when only a date is requested", () => {
+    render(<AndroidDateTimeDialog {...props} isDateOnly />);
+
+    jest
+      .mocked(DateTimePickerAndroid.open)
+      .mock.lastCall?.[0].onValueChange?.(CHANGE_EVENT, PICKED_DAY);
+
+    expect(props.onConfirm.mock.calls).toEqual([[PICKED_DAY]]);
+  });
+
   test("Android cancels when the time dialog is dismissed", () => {
     const getDialog = renderAndroidDialog();
 

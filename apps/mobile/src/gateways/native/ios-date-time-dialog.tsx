@@ -6,6 +6,7 @@ import type { DateTimeDialogProps } from "../date-time-picker";
 
 /** Mounted with each opening of the sheet, so the draft starts from `value`. */
 function PickerContent({
+  isDateOnly,
   value,
   minimumDate,
   maximumDate,
@@ -21,7 +22,7 @@ function PickerContent({
     <>
       <YStack alignItems="center">
         <DateTimePicker
-          mode="datetime"
+          mode={isDateOnly ? "date" : "datetime"}
           display="inline"
           value={draft}
           minimumDate={minimumDate}
