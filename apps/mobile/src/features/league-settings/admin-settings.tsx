@@ -1,12 +1,15 @@
 import type { LeagueDetail } from "@remontada/api-client";
 import { ListGroup, ListRow, SectionHeading } from "@remontada/ui";
 import { useRouter } from "expo-router";
+import FileUp from "lucide-react-native/icons/file-up";
 import Tag from "lucide-react-native/icons/tag";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ExportSeasonRow } from "../exports/export-season-row";
+import { GuestsRow } from "../guests/guests-row";
 import { formatInviteCode } from "../invites/invite-code";
 import { EndSeasonRow } from "../seasons/end-season-row";
 import { ApprovalRow, RegenerateCodeRow, VisibilityRow } from "./access-rows";
@@ -52,11 +55,20 @@ export function AdminSettings({ league }: { league: LeagueDetail }): ReactElemen
           hasChevron
           onPress={() => router.dismissTo(`/leagues/${league.id}?tab=members`)}
         />
+        <GuestsRow league={league} />
       </ListGroup>
 
       <SectionHeading title={t("leagueSettings.season.title")} />
       <ListGroup>
         <EndSeasonRow league={league} />
+        <ListRow
+          icon={FileUp}
+          title={t("imports.title")}
+          subtitle={t("imports.rowHint")}
+          hasChevron
+          onPress={() => router.push(`/leagues/${league.id}/import`)}
+        />
+        <ExportSeasonRow league={league} />
       </ListGroup>
 
       <SectionHeading title={t("leagueSettings.access.title")} />

@@ -8,6 +8,8 @@ import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ExportSeasonRow } from "../exports/export-season-row";
+import { GuestsRow } from "../guests/guests-row";
 import { isViewerMember } from "../leagues/league-roles";
 import { ReportRow } from "../moderation/report-controls";
 import { LeaveLeagueRow } from "./exit-rows";
@@ -38,6 +40,10 @@ export function MemberSettings({ league }: { league: LeagueDetail }): ReactEleme
           hasChevron
           onPress={() => router.push(`/players/${league.admin.id}`)}
         />
+      </ListGroup>
+      <ListGroup>
+        {isViewerMember(league) && <GuestsRow league={league} />}
+        <ExportSeasonRow league={league} />
       </ListGroup>
       <ListGroup>
         <ReportRow subject={{ type: "league", id: league.id, name: league.name }} />

@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SeasonPicker } from "../seasons/season-picker";
+import { ShareStandingsButton } from "../sharing/share-standings-button";
 
 interface LeagueToolbarProps {
   league: LeagueDetail;
@@ -40,6 +41,7 @@ export function LeagueToolbar({
           )}
         </YStack>
       </XStack>
+      <ShareStandingsButton leagueName={league.name} season={season} />
     </XStack>
   );
 }

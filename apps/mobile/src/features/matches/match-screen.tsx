@@ -11,6 +11,7 @@ import { ScrollContent } from "../../components/scroll-content";
 import { StackScreen } from "../../components/stack-screen";
 import { useViewerId } from "../../stores/session";
 import { ScheduledMatchDetail } from "../schedule/scheduled-match-detail";
+import { ShareResultButton } from "../sharing/share-result-button";
 import { ConfirmationButtons } from "./confirmation-buttons";
 import { MatchResultDetail } from "./match-result-detail";
 import { findGlobalRating, findRatingChange } from "./match-teams";
@@ -106,6 +107,9 @@ export function MatchScreen(): ReactElement {
     <StackScreen
       title={t("matches.title")}
       updatedAt={query.dataUpdatedAt || undefined}
+      trailing={
+        query.data && !isNotFoundError(query.error) && <ShareResultButton match={query.data} />
+      }
       footer={query.data && !isNotFoundError(query.error) && renderFooter(query.data)}
     >
       <QueryBoundary

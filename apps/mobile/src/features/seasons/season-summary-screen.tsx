@@ -15,6 +15,7 @@ import { QueryBoundary } from "../../components/query-boundary";
 import { ScrollContent } from "../../components/scroll-content";
 import { StackScreen } from "../../components/stack-screen";
 import { useLeague } from "../leagues/use-league";
+import { ShareStandingsButton } from "../sharing/share-standings-button";
 import { ChampionCard } from "./champion-card";
 import { SeasonHighlights } from "./season-highlights";
 import { useSeasonSummary } from "./use-season-summary";
@@ -24,7 +25,8 @@ export function SeasonSummaryScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const query = useSeasonSummary(seasonId);
-  const activeSeason = useLeague(leagueId).data?.activeSeason;
+  const league = useLeague(leagueId).data;
+  const activeSeason = league?.activeSeason;
   const hasChampion = query.data?.season.status === "closed" && query.data.champion !== null;
 
   function openStandings(standingsSeasonId: string): void {
@@ -35,6 +37,16 @@ export function SeasonSummaryScreen(): ReactElement {
     <StackScreen
       title={t("seasons.summary.title")}
       updatedAt={query.dataUpdatedAt}
+      trailing={
+        league &&
+        query.data?.champion && (
+          <ShareStandingsButton
+            variant="plain"
+            leagueName={league.name}
+            season={query.data.season}
+          />
+        )
+      }
       footer={
         activeSeason && (
           <Button

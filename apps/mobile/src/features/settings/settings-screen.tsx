@@ -1,3 +1,4 @@
+import { exportOwnData } from "@remontada/api-client";
 import {
   Icon,
   ListGroup,
@@ -26,10 +27,10 @@ import { ScrollContent } from "../../components/scroll-content";
 import { StackScreen } from "../../components/stack-screen";
 import { useOwnPlayer } from "../../hooks/use-own-player";
 import { openLegalPage } from "../auth/legal-pages";
+import { useCsvExport } from "../exports/use-csv-export";
 import { AppearanceSettings } from "./appearance-settings";
 import { NotificationSettings } from "./notification-settings";
 import { SignOutRow } from "./sign-out-row";
-import { useExportOwnData } from "./use-export-own-data";
 
 const LEGAL_PAGES = [
   { page: "privacy", labelKey: "auth.privacy", icon: ShieldCheck },
@@ -40,7 +41,7 @@ const LEGAL_PAGES = [
 function ExportDataRow(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { mutate, isPending } = useExportOwnData();
+  const { mutate, isPending } = useCsvExport(exportOwnData);
 
   return (
     <ListRow

@@ -18,3 +18,7 @@ export { friends } from "./friends";
 export { rankings } from "./rankings";
 export { players } from "./players";
 export { moderation } from "./moderation";
+export { csvExport } from "./csv-export";
+export { guests } from "./guests";
+export { imports } from "./imports";
+export { sharing } from "./sharing";

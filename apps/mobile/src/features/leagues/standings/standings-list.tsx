@@ -8,6 +8,7 @@ import { PaginatedList } from "../../../components/paginated-list";
 import { SlidingCell } from "../../../components/sliding-cell";
 import { useRowVisibility } from "../../../hooks/use-row-visibility";
 import { useViewerId } from "../../../stores/session";
+import { GuestClaimNotice } from "../../guests/guest-claim-notice";
 import { StandingsNotice } from "./standings-notice";
 import { StandingsPodium } from "./standings-podium";
 import { StandingsSkeleton } from "./standings-skeleton";
@@ -47,6 +48,7 @@ export function StandingsList({ league, season }: StandingsListProps): ReactElem
                   message={t("leagues.standings.firstRankMessage", { season: season.name })}
                 />
               )}
+              <GuestClaimNotice league={league} />
               <StandingsNotice league={league} season={season} />
               <StandingsPodium rows={firstPage.items} isSeasonClosed={season.status === "closed"} />
               {firstPage.items.length > 0 && <StandingsHeading />}

@@ -1,0 +1,48 @@
+import type { ImportName, ImportNameChoice, ImportPreview } from "@remontada/api-client";
+import type { AvatarPerson } from "@remontada/ui";
+
+/** Someone that a name in the file can stand for. */
+export interface NameTarget {
+  person: AvatarPerson;
+  kind: "suggested" | "member" | "guest" | "newGuest";
+  isSelected: boolean;
+  choice: ImportNameChoice;
+}
+
+/** A guest that the import would create has no id yet. */
+export function buildNewGuest(displayName: string): AvatarPerson {
+  return { id: displayName, displayName };
+}
+
+/** Whether the name would become a new guest although it resembles a player of the league. */
+export function hasSuggestion({ guestName, suggestedPlayerIds }: ImportName): boolean {
+  return guestName !== null && suggestedPlayerIds.length > 0;
+}
+
+/** Lists the suggested players, the league's other players, then the other names' new guests. */
+export function listNameTargets(preview: ImportPreview, importName: ImportName): NameTarget[] {
+  const { name, player, guestName, suggestedPlayerIds } = importName;
+  const playerTargets = preview.players.map((person): NameTarget => {
+    const playerKind = person.kind === "guest" ? "guest" : "member";
+    return {
+      person,
+      kind: suggestedPlayerIds.includes(person.id) ? "suggested" : playerKind,
+      isSelected: person.id === player?.id,
+      choice: { name, playerId: person.id },
+    };
+  });
+  const otherGuestNames = new Set(
+    preview.names.flatMap((other) => (other.name === name ? [] : (other.guestName ?? []))),
+  );
+
+  return [
+    ...playerTargets.filter(({ kind }) => kind === "suggested"),
+    ...playerTargets.filter(({ kind }) => kind !== "suggested"),
+    ...[...otherGuestNames].map((otherName): NameTarget => ({
+      person: buildNewGuest(otherName),
+      kind: "newGuest",
+      isSelected: otherName === guestName,
+      choice: { name, guestName: otherName },
+    })),
+  ];
+}

@@ -1,0 +1,123 @@
+import type { ImportName } from "@remontada/api-client";
+import { Avatar, ListRow, Note, Pill, SearchField, Text, XStack } from "@remontada/ui";
+import Check from "lucide-react-native/icons/check";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { normalizeSearchText } from "../../format/search-text";
+import { setNameChoice } from "./import-options";
+import { ListSheet, type SheetControlProps } from "./list-sheet";
+import { NameChoiceSheet } from "./name-choice-sheet";
+import { buildNewGuest, hasSuggestion } from "./name-targets";
+import type { ImportEditorProps } from "./use-import-flow";
+
+function NameStatus({ importName }: { importName: ImportName }): ReactElement {
+  const { t } = useTranslation();
+  const { name, player, guestName } = importName;
+
+  if (player !== null) {
+    return <Pill tone="success" icon={Check} label={player.displayName} />;
+  }
+  if (guestName === null) {
+    return <Pill tone="danger" label={t("imports.names.unresolved")} />;
+  }
+  if (guestName !== name) {
+    return <Pill tone="primary" label={t("imports.names.namedGuest", { name: guestName })} />;
+  }
+  return hasSuggestion(importName) ? (
+    <Pill tone="warning" label={t("imports.names.possibleMember")} />
+  ) : (
+    <Pill label={t("imports.names.kinds.newGuest")} />
+  );
+}
+
+function NameRow({
+  importName,
+  onPress,
+}: {
+  importName: ImportName;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { name, player, guestName, rowCount } = importName;
+
+  return (
+    <ListRow
+      leading={<Avatar person={player ?? buildNewGuest(guestName ?? name)} size={40} />}
+      title={name}
+      subtitle={
+        <XStack marginTop={2} columnGap={8} flexWrap="wrap" alignItems="center">
+          <NameStatus importName={importName} />
+          <Text variant="caption" color="$muted">
+            {t("imports.matchCount", { count: rowCount })}
+          </Text>
+        </XStack>
+      }
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}
+
+export function NamesSheet({
+  preview,
+  options,
+  isPreviewing,
+  onChange,
+  ...sheetProps
+}: ImportEditorProps & SheetControlProps): ReactElement {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState("");
+  const [editedName, setEditedName] = useState<string | null>(null);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const editedImportName = preview.names.find(({ name }) => name === editedName);
+  const normalizedText = normalizeSearchText(searchText);
+  const matchingNames = preview.names.filter(({ name }) =>
+    normalizeSearchText(name).includes(normalizedText),
+  );
+
+  return (
+    <ListSheet
+      {...sheetProps}
+      title={t("imports.names.title")}
+      isUpdating={isPreviewing}
+      header={
+        <>
+          <Note message={t("imports.names.hint")} />
+          <SearchField
+            label={t("imports.names.search")}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </>
+      }
+      // Names that block the import come first.
+      items={[
+        ...matchingNames.filter(({ error }) => error !== null),
+        ...matchingNames.filter(({ error }) => error === null),
+      ]}
+      keyExtractor={({ name }) => name}
+      renderItem={(importName) => (
+        <NameRow
+          importName={importName}
+          onPress={() => {
+            setEditedName(importName.name);
+            setIsChoosing(true);
+          }}
+        />
+      )}
+      empty={<Note message={t("imports.names.noResults")} />}
+    >
+      {editedImportName && (
+        <NameChoiceSheet
+          key={editedImportName.name}
+          isOpen={isChoosing}
+          preview={preview}
+          importName={editedImportName}
+          onChoose={(choice) => onChange(setNameChoice(options, choice))}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </ListSheet>
+  );
+}

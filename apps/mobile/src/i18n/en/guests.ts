@@ -1,0 +1,72 @@
+export const guests = {
+  title: "Guests",
+  listTitle: "All guests",
+  name: "Guest’s name",
+  search: "Search guests",
+  loadError: "We couldn’t load the guests",
+  matchCount_zero: "No matches yet",
+  matchCount_one: "{{count}} match",
+  matchCount_other: "{{count}} matches",
+  emptyTitle: "No guests yet",
+  emptyMemberMessage: "The admin can add people who play with you but don’t have the app.",
+  noResultsTitle: "No guests found",
+  noResultsMessage: "Try a first name or a nickname.",
+  rowHint: {
+    admin: "Players who don’t have the app",
+    member: "Played before you joined? Find your name",
+  },
+  note: {
+    admin:
+      "Guests play without the app. Pick them in any match, and if they join later they keep their results.",
+    claimant: "If one of these is you, say so. Once the admin approves, their results are yours.",
+    member:
+      "Guests play without the app. You already have results in this league, so you can’t take over theirs.",
+  },
+  add: {
+    title: "Add a guest",
+    hint: "Use the name that your group knows them by.",
+    submit: "Add guest",
+    done: "{{name}} can now be picked in matches",
+  },
+  rename: { action: "Rename", title: "Rename guest" },
+  remove: {
+    message: "They leave the standings and their scheduled matches. Their past results stay.",
+    done: "Guest removed",
+  },
+  prompt: {
+    title: "Played here before?",
+    message: "Your results may be under a guest’s name. Make them yours before your first match.",
+    action: "Find my name",
+    dismiss: "I’m new",
+  },
+  claim: {
+    action: "That’s me",
+    title: "Are you {{name}}?",
+    message_zero: "Once the admin approves, you take this guest’s place in the league.",
+    message_one: "Once the admin approves, this guest’s match and season rating become yours.",
+    message_other:
+      "Once the admin approves, this guest’s {{count}} matches and season rating become yours.",
+    confirm: "Yes, that’s me",
+    sent: "Request sent to the admin",
+    requested: "Requested",
+    pending: "Waiting for the admin to confirm that you are {{name}}.",
+    withdraw: "Withdraw",
+    withdrawn: "Request withdrawn",
+  },
+  review: {
+    title: "Requests",
+    loadError: "We couldn’t load the requests",
+    notice_one: "{{name}} asks for a guest’s results.",
+    notice_other: "{{count}} players ask for a guest’s results.",
+    action: "Review",
+    statement: "{{name}} says they are {{guest}}",
+    approve: "Approve",
+    reject: "Reject",
+    approveTitle: "Is {{guest}} really {{name}}?",
+    approveMessage:
+      "The guest’s results in every season pass to {{name}}, and the guest leaves the list. This can’t be undone.",
+    approveConfirm: "Move the results",
+    approved: "The results now belong to {{name}}",
+    rejected: "Request rejected",
+  },
+};
