@@ -4,6 +4,7 @@ import pytest
 
 from remontada.gateways.protocols import GatewayRejectedError
 from tests.support.leagues import create_league
+from tests.support.scheduling import schedule_match
 
 
 @pytest.fixture
@@ -66,3 +67,27 @@ def test_account_deletion_erases_queued_mail(player, queue_invite, poll_mail):
     player.delete("/players/me")
 
     assert poll_mail() == []
+
+
+@pytest.fixture
+def delayed_invitation(league, gateways, poll_mail):
+    """A match whose invitation email to Bruno is queued behind a mail outage that has ended."""
+    match = schedule_match(league.members[:2])
+    gateways.mail.is_available = False
+    poll_mail(minutes=30)
+    gateways.mail.is_available = True
+    return match
+
+
+def test_turning_email_off_stops_queued_mail(league, delayed_invitation, poll_mail):
+    league.members[1].patch("/players/me/settings", {"emailEnabled": False})
+
+    assert poll_mail(minutes=40) == []
+
+
+def test_queued_invitation_is_dropped_when_the_match_is_cancelled(
+    league, delayed_invitation, poll_mail
+):
+    league.admin.delete(f"/matches/{delayed_invitation['id']}")
+
+    assert [email.subject for email in poll_mail(minutes=40)] == ["Your match is cancelled"]

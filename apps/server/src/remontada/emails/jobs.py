@@ -73,6 +73,7 @@ def _queue_match_email(
         recipient_id=recipient.id,
         actor_id=notification.actor_id,
         expires_at=expires_at,
+        notification_id=notification.id,
     )
 
 

@@ -2,7 +2,8 @@ from datetime import timedelta
 from urllib.parse import urlsplit
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import exists, or_, select
+from sqlalchemy.orm import Session
 
 from remontada.core.clock import get_current_time
 from remontada.core.database import SessionFactory
@@ -13,7 +14,9 @@ from remontada.gateways.protocols import (
     GatewayUnavailableError,
     OutgoingEmail,
 )
+from remontada.notifications.models import Notification
 from remontada.outbox.models import QueuedEmail
+from remontada.players.models import Player
 
 RETRY_DELAYS = [timedelta(minutes=minutes) for minutes in (1, 2, 5, 10)]
 
@@ -40,11 +43,19 @@ def run_email_delivery(
             if email is None:
                 return
             try:
-                _deliver_email(email, settings, gateways)
+                if not _is_obsolete(session, email):
+                    _deliver_email(email, settings, gateways)
             except GatewayUnavailableError:
                 _postpone_email(email)
                 return
             session.delete(email)
+
+
+def _is_obsolete(session: Session, email: QueuedEmail) -> bool:
+    """While `email` waited, its recipient turned email off or its notification was resolved."""
+    is_disabled = exists().where(Player.id == email.recipient_id, ~Player.email_enabled)
+    is_resolved = exists().where(Notification.id == email.id, Notification.read_at.is_not(None))
+    return session.execute(select(or_(is_disabled, is_resolved))).scalar_one()
 
 
 def _deliver_email(email: QueuedEmail, settings: Settings, gateways: Gateways) -> None:

@@ -13,6 +13,7 @@ class QueuedEmail(Base):
 
     __tablename__ = "queued_email"
 
+    # An email about a notification has that notification's id.
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     # Null for a league invite, whose recipient may have no account.
     recipient_id: Mapped[UUID | None] = mapped_column(ForeignKey("player.id"), index=True)

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import delete, or_
 from sqlalchemy.orm import Session
@@ -24,10 +24,12 @@ def queue_email(
     recipient_id: UUID | None,
     actor_id: UUID | None,
     expires_at: datetime,
+    notification_id: UUID | None = None,
 ) -> None:
     """Store `email` for the delivery job, which drops it if it is unsent at `expires_at`."""
     session.add(
         QueuedEmail(
+            id=notification_id or uuid4(),
             recipient_id=recipient_id,
             actor_id=actor_id,
             address=address,
