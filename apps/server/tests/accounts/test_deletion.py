@@ -1,11 +1,14 @@
 from concurrent.futures import ThreadPoolExecutor
+from uuid import UUID
 
 import pytest
 from sqlalchemy import Text, cast, func, select
 
+from remontada.accounts import deletion
 from remontada.core.database import Base
 from remontada.players.models import Player
 from remontada.players.photos import run_photo_deletion
+from tests.support.concurrency import commit_during_request
 from tests.support.guests import add_guest
 from tests.support.imports import build_csv, import_file
 from tests.support.leagues import create_friendship, create_league
@@ -19,6 +22,8 @@ from tests.support.matches import (
 )
 from tests.support.players import ApiPlayer, read_json, sign_in
 from tests.support.replay_oracle import assert_ratings_match_replay
+from tests.support.responses import get_error
+from tests.support.scheduling import build_schedule_request, schedule_match, update_schedule
 
 
 def delete_account(player):
@@ -168,3 +173,29 @@ def test_two_devices_can_delete_at_once(client, player):
         )
 
     assert statuses in ({204}, {204, 401})
+
+
+def test_player_cannot_be_invited_while_their_account_is_deleted(create_player, session_factory):
+    organiser, invitee = create_player("Ana"), create_player("Bruno")
+    create_friendship(organiser, invitee)
+    request = build_schedule_request([organiser, invitee])
+
+    with session_factory() as session:
+        deletion.delete_account(session, player_id=UUID(invitee.id))
+        response = commit_during_request(
+            session, lambda: organiser.post("/scheduled-matches", request)
+        )
+
+    assert get_error(response) == (422, "player_not_eligible")
+
+
+def test_player_cannot_be_added_to_a_match_while_their_account_is_deleted(league, session_factory):
+    match = schedule_match(league.members[:2])
+
+    with session_factory() as session:
+        deletion.delete_account(session, player_id=UUID(league.members[2].id))
+        response = commit_during_request(
+            session, lambda: update_schedule(league.admin, match, league.members)
+        )
+
+    assert get_error(response) == (422, "player_not_eligible")

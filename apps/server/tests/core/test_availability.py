@@ -3,7 +3,7 @@ from contextlib import ExitStack
 
 import httpx2
 import pytest
-from sqlalchemy import event
+from sqlalchemy import event, text
 from sqlalchemy.exc import OperationalError
 
 from remontada.core.database import (
@@ -81,3 +81,10 @@ def test_more_requests_than_threads_and_connections_all_complete(
             return await asyncio.gather(*(client.get("/players/me") for _ in range(200)))
 
     assert {response.status_code for response in asyncio.run(send_requests())} == {200}
+
+
+def test_postgresql_probes_an_idle_connection_within_seconds(engine):
+    query = text("SELECT reset_val FROM pg_settings WHERE name = 'tcp_keepalives_idle'")
+
+    with engine.connect() as connection:
+        assert connection.scalar(query) == "10"

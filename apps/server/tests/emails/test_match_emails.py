@@ -8,9 +8,9 @@ from remontada.emails.jobs import run_reminders_and_emails
 from remontada.emails.texts import MATCH_MESSAGES
 from remontada.notifications.service import EMAILED_KINDS
 from tests.support.clock import advance_time
+from tests.support.concurrency import run_concurrently
 from tests.support.leagues import create_friendship
 from tests.support.matches import confirm_match, log_match
-from tests.support.responses import run_concurrently
 from tests.support.scheduling import answer_match, schedule_match, update_schedule
 
 

@@ -13,6 +13,7 @@ from tests.support.imports import HEADER, build_csv, import_file, parse_file, pr
 from tests.support.leagues import create_friendship, create_league
 from tests.support.matches import get_standings, log_match, play_match
 from tests.support.players import read_json
+from tests.support.scheduling import answer_match, schedule_match
 
 
 def decode_csv(content):
@@ -111,6 +112,13 @@ def test_own_data_has_the_profile_friends_and_matches(league):
     assert ",Ana,ana@example.com,3.5,right,drive," in text
     assert "[friends]\r\ndisplay_name,status,created_at\r\nBruno,accepted," in text
     assert ",Ana,Bruno,Carla,Diego,6-3 6-4,confirmed,,19" in text
+
+
+def test_own_data_keeps_the_teams_of_a_match_with_open_slots(league):
+    ana, bruno, carla, _ = league.members
+    answer_match(carla, schedule_match([ana, None, bruno, carla]), "decline")
+
+    assert ",Ana,,Bruno,,,scheduled," in ana.get("/players/me/export").text
 
 
 def test_own_data_has_no_other_email_address(league):

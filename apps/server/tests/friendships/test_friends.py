@@ -3,10 +3,11 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.concurrency import run_concurrently
 from tests.support.leagues import create_friendship
 from tests.support.matches import play_match
 from tests.support.players import read_json
-from tests.support.responses import get_refusal, list_all_items, run_concurrently
+from tests.support.responses import get_error, list_all_items
 from tests.support.scheduling import list_unread_kinds
 
 
@@ -56,7 +57,7 @@ def test_sender_cannot_accept_their_own_request(player, other):
 
     response = player.post(f"/friends/{other.id}/accept")
 
-    assert get_refusal(response) == (404, "friend_request_not_found")
+    assert get_error(response) == (404, "friend_request_not_found")
 
 
 def test_simultaneous_requests_make_one_friendship(player, other):
@@ -92,17 +93,17 @@ def test_removal_ends_the_friendship_for_both(player, other):
 
 
 def test_request_to_oneself_is_refused(player):
-    assert get_refusal(player.post(f"/friends/{player.id}")) == (422, "self_relationship")
+    assert get_error(player.post(f"/friends/{player.id}")) == (422, "self_relationship")
 
 
 def test_request_to_an_unknown_player_is_not_found(player):
-    assert get_refusal(player.post(f"/friends/{uuid4()}")) == (404, "player_not_found")
+    assert get_error(player.post(f"/friends/{uuid4()}")) == (404, "player_not_found")
 
 
 def test_request_to_a_former_player_is_not_found(player, other):
     other.delete("/players/me")
 
-    assert get_refusal(player.post(f"/friends/{other.id}")) == (404, "player_not_found")
+    assert get_error(player.post(f"/friends/{other.id}")) == (404, "player_not_found")
 
 
 def test_requests_are_limited_per_day(player, other, create_player, override_settings):
@@ -143,7 +144,7 @@ def test_block_ends_the_friendship(player, other):
 def test_blocked_player_cannot_send_a_request(player, other):
     player.put(f"/blocks/{other.id}")
 
-    assert get_refusal(other.post(f"/friends/{player.id}")) == (403, "friend_request_blocked")
+    assert get_error(other.post(f"/friends/{player.id}")) == (403, "friend_request_blocked")
 
 
 def test_unblocking_allows_requests_again(player, other):

@@ -2,6 +2,7 @@ from functools import partial
 
 import pytest
 
+from tests.support.concurrency import run_concurrently
 from tests.support.leagues import create_friendship, create_league
 from tests.support.matches import (
     confirm_match,
@@ -11,11 +12,12 @@ from tests.support.matches import (
     play_match,
 )
 from tests.support.players import read_json
-from tests.support.responses import get_refusal, run_concurrently
+from tests.support.responses import get_error
 from tests.support.scheduling import (
     answer_match,
     build_schedule_request,
     list_fire_times,
+    list_unread_kinds,
     schedule_match,
 )
 
@@ -51,13 +53,13 @@ def test_member_who_rejoins_keeps_the_season_rating(league):
 def test_admin_cannot_leave(pair_league):
     response = pair_league.admin.post(f"{pair_league.path}/leave")
 
-    assert get_refusal(response) == (409, "admin_cannot_leave")
+    assert get_error(response) == (409, "admin_cannot_leave")
 
 
 def test_admin_cannot_remove_themselves(pair_league):
     response = pair_league.admin.delete(f"{pair_league.path}/members/{pair_league.admin.id}")
 
-    assert get_refusal(response) == (409, "admin_cannot_leave")
+    assert get_error(response) == (409, "admin_cannot_leave")
 
 
 def test_removed_member_who_enters_the_code_becomes_a_request(pair_league, player):
@@ -187,3 +189,12 @@ def test_removal_during_scheduling_leaves_the_member_no_slot(league):
     )
 
     assert read_json(bruno.get("/scheduled-matches"))["items"] == []
+
+
+def test_leaving_after_declining_does_not_notify_the_organiser_again(league):
+    bruno = league.members[1]
+    answer_match(bruno, schedule_match(league.members, league=league), "decline")
+
+    read_json(bruno.post(f"{league.path}/leave"))
+
+    assert list_unread_kinds(league.admin) == ["invitation_declined"]

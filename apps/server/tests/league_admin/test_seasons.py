@@ -1,5 +1,6 @@
 from functools import partial
 
+from tests.support.concurrency import run_concurrently
 from tests.support.leagues import create_league
 from tests.support.matches import (
     confirm_match,
@@ -9,7 +10,7 @@ from tests.support.matches import (
     play_match,
 )
 from tests.support.players import read_json
-from tests.support.responses import list_all_items, run_concurrently
+from tests.support.responses import list_all_items
 from tests.support.scheduling import schedule_match
 
 

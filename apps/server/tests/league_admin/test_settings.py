@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.guests import add_guest, post_claim
 from tests.support.leagues import create_league
 from tests.support.matches import (
     confirm_match,
@@ -10,8 +11,8 @@ from tests.support.matches import (
     play_match,
 )
 from tests.support.players import read_json
-from tests.support.responses import get_refusal
-from tests.support.scheduling import list_fire_times, schedule_match
+from tests.support.responses import get_error
+from tests.support.scheduling import list_fire_times, list_unread_kinds, schedule_match
 
 
 def test_renamed_league_is_found_by_its_new_name(player):
@@ -49,7 +50,7 @@ def test_club_is_removed_only_by_an_explicit_null(player, changes, has_club):
 def test_member_cannot_change_the_league(create_player, player):
     league = create_league(create_player("Ana"), [player])
 
-    assert get_refusal(player.patch(league.path, {"name": "Mine"})) == (403, "admin_required")
+    assert get_error(player.patch(league.path, {"name": "Mine"})) == (403, "admin_required")
 
 
 def test_regenerating_the_code_disables_the_old_one(create_player, player):
@@ -95,7 +96,7 @@ def test_admin_role_cannot_go_to_a_non_member(create_player, player):
 
     response = league.admin.post(f"{league.path}/admin", {"playerId": player.id})
 
-    assert get_refusal(response) == (422, "invalid_admin")
+    assert get_error(response) == (422, "invalid_admin")
 
 
 def test_admin_role_cannot_go_to_a_guest(player):
@@ -105,7 +106,7 @@ def test_admin_role_cannot_go_to_a_guest(player):
 
     response = player.post(f"{league.path}/admin", {"playerId": guest_id})
 
-    assert get_refusal(response) == (422, "invalid_admin")
+    assert get_error(response) == (422, "invalid_admin")
 
 
 def test_deleted_league_is_not_found(player):
@@ -121,7 +122,7 @@ def test_deletion_disables_the_code(create_player, player):
 
     league.admin.delete(league.path)
 
-    assert get_refusal(league.join(player)) == (404, "invite_code_not_found")
+    assert get_error(league.join(player)) == (404, "invite_code_not_found")
 
 
 def test_deletion_keeps_global_ratings(league):
@@ -162,3 +163,11 @@ def test_pending_match_can_be_confirmed_after_deletion(league):
     league.admin.delete(league.path)
 
     assert confirm_match(league.members[2], match)["status"] == "confirmed"
+
+
+def test_previous_admin_is_no_longer_asked_about_a_guest_claim(league):
+    read_json(post_claim(league, league.members[2], add_guest(league, "Toni")))
+
+    read_json(league.admin.post(f"{league.path}/admin", {"playerId": league.members[1].id}))
+
+    assert list_unread_kinds(league.admin) == []

@@ -5,7 +5,7 @@ import pytest
 
 from tests.support.leagues import build_league_request, create_league
 from tests.support.players import read_json
-from tests.support.responses import get_refusal
+from tests.support.responses import get_error
 
 
 def test_new_league_has_an_unambiguous_eight_character_code(player):
@@ -39,7 +39,7 @@ def test_invalid_name_is_refused_beside_its_field(player, name):
 def test_unknown_club_is_refused(player):
     response = player.post("/leagues", build_league_request(clubId=str(uuid4())))
 
-    assert get_refusal(response) == (422, "unknown_club")
+    assert get_error(response) == (422, "unknown_club")
 
 
 def test_new_leagues_are_limited_per_day(player, override_settings):

@@ -3,9 +3,10 @@ from functools import partial
 import pytest
 
 from tests.support.clock import advance_time
+from tests.support.concurrency import run_concurrently
 from tests.support.leagues import create_league
 from tests.support.players import read_json
-from tests.support.responses import get_refusal, run_concurrently
+from tests.support.responses import get_error
 from tests.support.scheduling import list_unread_kinds
 
 WRONG_CODE = {"inviteCode": "ZZZZZZZZ"}
@@ -147,7 +148,7 @@ def test_approval_resolves_the_request_notification(approval_league, player):
 def test_admin_cannot_approve_a_player_who_did_not_ask(approval_league, player):
     response = approval_league.admin.post(f"{approval_league.path}/members/{player.id}/approve")
 
-    assert get_refusal(response) == (404, "join_request_not_found")
+    assert get_error(response) == (404, "join_request_not_found")
 
 
 def test_rejected_request_is_discarded(approval_league, player):
@@ -178,7 +179,7 @@ def test_approval_respects_the_member_limit(approval_league, player, override_se
 
     response = approval_league.admin.post(f"{approval_league.path}/members/{player.id}/approve")
 
-    assert get_refusal(response) == (422, "league_full")
+    assert get_error(response) == (422, "league_full")
 
 
 def test_concurrent_joins_respect_the_member_limit(

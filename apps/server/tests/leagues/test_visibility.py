@@ -3,7 +3,7 @@ import pytest
 from tests.support.leagues import create_league
 from tests.support.matches import play_match
 from tests.support.players import read_json
-from tests.support.responses import get_refusal, list_all_items
+from tests.support.responses import get_error, list_all_items
 
 
 def browse_names(player, query=""):
@@ -14,7 +14,7 @@ def browse_names(player, query=""):
 def test_private_league_is_not_found_for_a_non_member(create_player, player, suffix):
     league = create_league(create_player("Ana"))
 
-    assert get_refusal(player.get(league.path + suffix)) == (404, "league_not_found")
+    assert get_error(player.get(league.path + suffix)) == (404, "league_not_found")
 
 
 @pytest.mark.parametrize("suffix", ["", "/members", "/seasons"])
@@ -43,7 +43,7 @@ def test_only_the_admin_lists_join_requests(create_player, player):
 
     response = player.get(f"{league.path}/members", params={"status": "pending"})
 
-    assert get_refusal(response) == (403, "admin_required")
+    assert get_error(response) == (403, "admin_required")
 
 
 def test_only_the_admin_sees_the_request_count(create_player, player):

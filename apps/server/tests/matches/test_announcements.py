@@ -2,7 +2,7 @@
 
 from tests.support.matches import build_result, dispute_match, log_match
 from tests.support.players import read_json
-from tests.support.scheduling import list_unread_kinds
+from tests.support.scheduling import list_unread_kinds, schedule_match
 from tests.support.sockets import get_event_types, record_events
 
 
@@ -45,5 +45,14 @@ def test_player_replaced_in_a_resubmission_is_told(league, player):
 
     with record_events(league.members[3]) as events:
         read_json(league.admin.put(f"/matches/{match['id']}", result))
+
+    assert "match.deleted" in get_event_types(events)
+
+
+def test_league_is_told_when_its_scheduled_match_is_logged_as_a_friendly(league, player):
+    match = schedule_match(league.members, league=league)
+
+    with record_events(league.add_member(player)) as events:
+        log_match(league.members[:4], id=match["id"])
 
     assert "match.deleted" in get_event_types(events)

@@ -6,7 +6,6 @@ from tests.support.matches import (
     build_result,
     confirm_match,
     dispute_match,
-    get_error,
     get_global_rating,
     get_match,
     log_match,
@@ -14,6 +13,7 @@ from tests.support.matches import (
     post_dispute,
 )
 from tests.support.players import read_json
+from tests.support.responses import get_error
 
 
 def put_result(league, match, score="6-1 6-1", **options):

@@ -1,12 +1,6 @@
-from tests.support.matches import (
-    dispute_match,
-    get_error,
-    get_global_rating,
-    get_match,
-    log_match,
-    play_match,
-)
+from tests.support.matches import dispute_match, get_global_rating, get_match, log_match, play_match
 from tests.support.players import read_json
+from tests.support.responses import get_error
 from tests.support.scheduling import list_fire_times, schedule_match
 
 NOT_ALLOWED = (403, "deletion_not_allowed")

@@ -9,13 +9,13 @@ from tests.support.leagues import create_friendship
 from tests.support.matches import (
     build_result,
     confirm_match,
-    get_error,
     get_global_rating,
     get_season_ratings,
     log_match,
     play_match,
 )
 from tests.support.players import read_json
+from tests.support.responses import get_error
 
 
 def post_result(players, score="6-3 6-4", **options):

@@ -5,8 +5,9 @@ from datetime import timedelta
 import pytest
 
 from tests.support.clock import advance_time
-from tests.support.matches import build_result, get_error, log_match
+from tests.support.matches import build_result, log_match
 from tests.support.players import read_json
+from tests.support.responses import get_error
 from tests.support.scheduling import answer_match, list_fire_times, schedule_match
 
 

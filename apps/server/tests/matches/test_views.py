@@ -4,8 +4,9 @@ import pytest
 
 from remontada.core.clock import get_current_time
 from tests.support.leagues import create_league
-from tests.support.matches import dispute_match, get_error, get_match, log_match, play_match
+from tests.support.matches import dispute_match, get_match, log_match, play_match
 from tests.support.players import read_json
+from tests.support.responses import get_error
 from tests.support.scheduling import answer_match, schedule_match
 
 NOT_FOUND = (404, "match_not_found")

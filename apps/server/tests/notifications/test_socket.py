@@ -22,7 +22,7 @@ def wait_for_close_code(socket):
     return message["code"]
 
 
-def get_refusal_code(client, token):
+def get_error_code(client, token):
     with client.websocket_connect(f"/ws?token={token}") as socket:
         return wait_for_close_code(socket)
 
@@ -43,25 +43,25 @@ def disconnect_listener(session_factory, monkeypatch):
 
 
 def test_malformed_token_is_refused(client):
-    assert get_refusal_code(client, "nonsense") == 4401
+    assert get_error_code(client, "nonsense") == 4401
 
 
 def test_session_token_is_refused(client, player):
-    assert get_refusal_code(client, player.token) == 4401
+    assert get_error_code(client, player.token) == 4401
 
 
 def test_expired_token_is_refused(client, player):
     token = create_socket_token(player)
 
     with advance_time(seconds=61):
-        assert get_refusal_code(client, token) == 4401
+        assert get_error_code(client, token) == 4401
 
 
 def test_token_of_a_revoked_session_is_refused(client, player):
     token = create_socket_token(player)
     player.delete("/auth/session")
 
-    assert get_refusal_code(client, token) == 4401
+    assert get_error_code(client, token) == 4401
 
 
 @pytest.mark.parametrize("path", ["/auth/session", "/players/me"])

@@ -1,8 +1,9 @@
 from remontada.core.schemas import MAX_INT32
 from remontada.rankings.tables import PositionCursor
 from tests.support.leagues import create_league
-from tests.support.matches import get_error, get_season_ratings, get_standings, play_match
+from tests.support.matches import get_season_ratings, get_standings, play_match
 from tests.support.players import read_json
+from tests.support.responses import get_error
 
 
 def list_ranks(league):

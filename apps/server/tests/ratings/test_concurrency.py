@@ -1,13 +1,12 @@
 """Requests on parallel threads, each with its own database connection."""
 
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from functools import partial
 from random import Random
-from threading import Barrier
 
 from remontada.matches.jobs import run_auto_confirmation
 from tests.support.clock import advance_time
+from tests.support.concurrency import run_concurrently
 from tests.support.matches import (
     build_result,
     get_global_rating,
@@ -21,17 +20,6 @@ from tests.support.matches import (
 from tests.support.players import read_json
 from tests.support.replay_oracle import assert_ratings_match_replay
 from tests.support.scheduling import schedule_match
-
-
-def run_concurrently(*actions):
-    barrier = Barrier(len(actions))
-
-    def run_action(action):
-        barrier.wait()
-        return action()
-
-    with ThreadPoolExecutor(len(actions)) as executor:
-        return list(executor.map(run_action, actions))
 
 
 def list_statuses(responses):

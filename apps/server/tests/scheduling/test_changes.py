@@ -5,9 +5,10 @@ import pytest
 
 from remontada.core.clock import get_current_time
 from tests.support.clock import advance_time
+from tests.support.concurrency import run_concurrently
 from tests.support.matches import get_match
 from tests.support.players import read_json
-from tests.support.responses import get_refusal, list_all_items, run_concurrently
+from tests.support.responses import get_error, list_all_items
 from tests.support.scheduling import (
     answer_match,
     list_unread_kinds,
@@ -68,11 +69,11 @@ def test_player_can_accept_after_declining(league, match):
 def test_organiser_cannot_decline(league, match):
     response = answer_match(league.members[1], match, "decline")
 
-    assert get_refusal(response) == (409, "organiser_cannot_decline")
+    assert get_error(response) == (409, "organiser_cannot_decline")
 
 
 def test_member_who_was_not_invited_cannot_accept(league, match):
-    assert get_refusal(answer_match(league.members[3], match, "accept")) == (403, "not_invited")
+    assert get_error(answer_match(league.members[3], match, "accept")) == (403, "not_invited")
 
 
 def test_cancelled_match_cannot_be_answered(league, match):
@@ -80,7 +81,7 @@ def test_cancelled_match_cannot_be_answered(league, match):
 
     response = answer_match(league.members[2], match, "accept")
 
-    assert get_refusal(response) == (409, "match_not_scheduled")
+    assert get_error(response) == (409, "match_not_scheduled")
 
 
 def test_member_can_take_an_open_slot(league, match):
@@ -106,14 +107,14 @@ def test_one_of_two_simultaneous_members_gets_the_last_slot(league, player):
         *(partial(answer_match, member, match, "join") for member in league.members[3:])
     )
 
-    assert sorted(map(get_refusal, responses)) == [(200, None), (409, "no_open_slot")]
+    assert sorted(map(get_error, responses)) == [(200, None), (409, "no_open_slot")]
 
 
 def test_slot_of_a_started_match_cannot_be_taken(league, match):
     with advance_time(days=2):
         response = answer_match(league.members[3], match, "join")
 
-    assert get_refusal(response) == (409, "match_already_started")
+    assert get_error(response) == (409, "match_already_started")
 
 
 def test_slot_of_a_friendly_cannot_be_taken(league):
@@ -163,13 +164,13 @@ def test_league_admin_can_reschedule(league, match):
 def test_invitee_cannot_reschedule(league, match):
     response = update_schedule(league.members[2], match, league.members[1:3])
 
-    assert get_refusal(response) == (403, "organiser_required")
+    assert get_error(response) == (403, "organiser_required")
 
 
 def test_organiser_cannot_be_replaced(league, match):
     response = update_schedule(league.admin, match, league.members[2:])
 
-    assert get_refusal(response) == (422, "organiser_missing")
+    assert get_error(response) == (422, "organiser_missing")
 
 
 def test_players_of_a_past_match_can_be_corrected(league, match):

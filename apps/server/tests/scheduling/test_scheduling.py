@@ -3,10 +3,11 @@ from functools import partial
 
 import pytest
 
+from tests.support.concurrency import run_concurrently
 from tests.support.leagues import create_league
 from tests.support.matches import get_match
 from tests.support.players import read_json
-from tests.support.responses import get_refusal, list_all_items, run_concurrently
+from tests.support.responses import get_error, list_all_items
 from tests.support.scheduling import build_schedule_request, list_unread_kinds, schedule_match
 
 
@@ -57,7 +58,7 @@ def test_id_of_another_players_match_is_refused(league):
 
     response = post_schedule(league.members[2], league.members[2:], id=match["id"])
 
-    assert get_refusal(response) == (409, "match_id_in_use")
+    assert get_error(response) == (409, "match_id_in_use")
 
 
 @pytest.mark.parametrize(
@@ -72,7 +73,7 @@ def test_id_of_another_players_match_is_refused(league):
 def test_invalid_players_are_refused(league, member_indexes, expected_code):
     response = post_schedule(league.admin, [league.members[index] for index in member_indexes])
 
-    assert get_refusal(response) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
 
 
 @pytest.mark.parametrize(
@@ -86,19 +87,19 @@ def test_invalid_players_are_refused(league, member_indexes, expected_code):
 def test_time_must_be_within_the_next_365_days(league, starts_in, expected_refusal):
     response = post_schedule(league.admin, league.members, starts_in=starts_in)
 
-    assert get_refusal(response) == expected_refusal
+    assert get_error(response) == expected_refusal
 
 
 def test_league_match_takes_only_members(league, player):
     response = post_schedule(league.admin, [league.admin, player], league=league)
 
-    assert get_refusal(response) == (422, "player_not_member")
+    assert get_error(response) == (422, "player_not_member")
 
 
 def test_friendly_takes_no_strangers(create_player, player):
     response = post_schedule(player, [player, create_player("Marco")])
 
-    assert get_refusal(response) == (422, "player_not_eligible")
+    assert get_error(response) == (422, "player_not_eligible")
 
 
 @pytest.mark.parametrize("is_league_match", [True, False])

@@ -2,8 +2,8 @@ from uuid import uuid4
 
 from tests.support.guests import add_guest
 from tests.support.leagues import create_friendship
-from tests.support.matches import get_error
 from tests.support.players import read_json
+from tests.support.responses import get_error
 
 
 def get_profile(viewer, player_id):

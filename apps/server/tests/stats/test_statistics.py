@@ -1,8 +1,9 @@
 import pytest
 
 from tests.support.guests import add_guest
-from tests.support.matches import get_error, log_match, play_match
+from tests.support.matches import log_match, play_match
 from tests.support.players import read_json
+from tests.support.responses import get_error
 
 WIN, LOSS = "6-3 6-4", "3-6 4-6"
 

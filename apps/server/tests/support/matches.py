@@ -80,11 +80,6 @@ def get_season_ratings(viewer, season_id):
     return {row["player"]["displayName"]: row["rating"] for row in rows}
 
 
-def get_error(response):
-    """Return the status and the error code of a refused request."""
-    return response.status_code, response.json().get("code")
-
-
 def load_test_vectors(group):
     """Return the cases that the app's tests run too."""
     return json.loads(TEST_VECTORS_PATH.read_text())[group]

@@ -1,20 +1,14 @@
-from uuid import UUID
-
 from sqlalchemy.orm import Session
 
 from remontada.accounts.schemas import OwnPlayer, UpdateProfileRequest, UpdateSettingsRequest
 from remontada.auth.dependencies import RequestContext
 from remontada.clubs.summaries import load_club_summary, require_club
+from remontada.players.locks import lock_player
 from remontada.players.models import Player
 from remontada.players.summaries import build_photo_url
 from remontada.ratings.queries import load_ratings
 from remontada.ratings.scopes import GLOBAL_SCOPE_KEY
 from remontada.reminders.service import refresh_player_reminders
-
-
-def lock_player(session: Session, player_id: UUID) -> Player:
-    """Lock with FOR NO KEY UPDATE, which does not block foreign keys to the player."""
-    return session.get_one(Player, player_id, with_for_update={"key_share": True})
 
 
 def build_own_player(session: Session, player: Player) -> OwnPlayer:

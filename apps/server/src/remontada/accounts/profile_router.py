@@ -9,6 +9,7 @@ from remontada.core.errors import declare_errors
 from remontada.core.rate_limits import PHOTO_UPLOAD_QUOTA, RateLimitedError, consume_quota
 from remontada.players import photos
 from remontada.players.errors import PhotoResolutionError, UnreadablePhotoError
+from remontada.players.locks import lock_player
 
 # A new photo gets a new key, so a cached response never becomes stale.
 PHOTO_HEADERS = {
@@ -58,7 +59,7 @@ def upload_own_photo(file: UploadFile, caller: Caller) -> OwnPlayer:
     caller.gateways.storage.put_object(key, photo, photos.PHOTO_CONTENT_TYPE)
 
     with caller.begin() as context:
-        player = profile.lock_player(context.session, context.player_id)
+        player = lock_player(context.session, context.player_id)
         photos.attach_photo(context.session, player, key)
         return profile.build_own_player(context.session, player)
 
@@ -66,7 +67,7 @@ def upload_own_photo(file: UploadFile, caller: Caller) -> OwnPlayer:
 @router.delete("/players/me/photo")
 def delete_own_photo(caller: Caller) -> OwnPlayer:
     with caller.begin() as context:
-        player = profile.lock_player(context.session, context.player_id)
+        player = lock_player(context.session, context.player_id)
         photos.discard_photo(context.session, player)
         return profile.build_own_player(context.session, player)
 

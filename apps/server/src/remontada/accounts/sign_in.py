@@ -1,6 +1,6 @@
 from sqlalchemy.orm import Session
 
-from remontada.accounts.profile import build_own_player, lock_player
+from remontada.accounts.profile import build_own_player
 from remontada.accounts.schemas import TIME_ZONES, CreateSessionRequest, SignedInSession
 from remontada.auth.identities import attach_refresh_token, consume_nonce, lock_identity
 from remontada.auth.models import Identity
@@ -10,6 +10,7 @@ from remontada.core.localization import Locale
 from remontada.core.settings import Settings
 from remontada.gateways.protocols import VerifiedIdentity
 from remontada.notifications.events import close_sockets
+from remontada.players.locks import lock_player
 from remontada.players.models import Player
 
 

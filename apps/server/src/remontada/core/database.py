@@ -12,6 +12,18 @@ SessionFactory = sessionmaker[Session]
 CONNECT_TIMEOUT_SECONDS = 3
 UNRESPONSIVE_HOST_TIMEOUT_SECONDS = 10
 
+SERVER_OPTIONS = {
+    "timezone": "UTC",
+    # JIT compilation takes longer than any of the application's queries.
+    "jit": "off",
+    # The default assumes spinning disks, and scans whole tables to fetch 40 rows.
+    "random_page_cost": 1.1,
+    # By default, a host that vanishes in mid-transaction keeps the rating lock for two hours.
+    "tcp_keepalives_idle": UNRESPONSIVE_HOST_TIMEOUT_SECONDS,
+    "tcp_keepalives_interval": 1,
+    "tcp_user_timeout": 2 * UNRESPONSIVE_HOST_TIMEOUT_SECONDS * 1000,
+}
+
 
 class Base(DeclarativeBase):
     metadata = MetaData(
@@ -53,9 +65,7 @@ def create_database_engine(settings: Settings) -> Engine:
             # Without these, a query to a host that has vanished blocks its thread for minutes.
             "keepalives_idle": UNRESPONSIVE_HOST_TIMEOUT_SECONDS,
             "tcp_user_timeout": UNRESPONSIVE_HOST_TIMEOUT_SECONDS * 1000,
-            # JIT compilation takes longer than any of the application's queries. The default
-            # random_page_cost assumes spinning disks, and scans whole tables to fetch 40 rows.
-            "options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1",
+            "options": " ".join(f"-c {name}={value}" for name, value in SERVER_OPTIONS.items()),
         },
     )
 

@@ -2,13 +2,14 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from typing import Annotated, Generic, TypeVar
+from uuid import UUID
 
 from fastapi import Depends, Query, Request
 from pydantic import BaseModel
 
 from remontada.core.errors import ApiError
 from remontada.core.localization import LocalizedText
-from remontada.core.schemas import ApiModel
+from remontada.core.schemas import ApiModel, Instant
 from remontada.core.settings import Settings
 
 DEFAULT_PAGE_SIZE = 50
@@ -47,6 +48,11 @@ class Cursor(BaseModel):
 
     def encode_cursor(self) -> str:
         return urlsafe_b64encode(self.model_dump_json().encode()).decode()
+
+
+class CreationCursor(Cursor):
+    created_at: Instant
+    id: UUID
 
 
 @dataclass(frozen=True)

@@ -12,10 +12,11 @@ from remontada.leagues.access import build_league_visible_filter
 from remontada.leagues.models import League
 from remontada.matches.access import load_lineup
 from remontada.matches.models import Match
+from remontada.matches.score import format_score
 from remontada.notifications.models import Notification, NotificationKind
 from remontada.players.models import Player
 from remontada.players.summaries import load_player_summaries
-from remontada.ratings.elo import SLOT_COUNT
+from remontada.ratings.elo import SLOT_COUNT, TEAM_SIZE
 from remontada.scheduling.lineup import filter_attending
 
 Detail = tuple[LocalizedText, str | None]
@@ -71,9 +72,8 @@ def _describe_teams(session: Session, match: Match, locale: Locale) -> list[Deta
     names = [texts.OPEN_SLOT.format_text(locale)] * SLOT_COUNT
     for entry in lineup:
         names[entry.slot] = players[entry.player_id].display_name
-    score = " ".join(f"{games_a}-{games_b}" for games_a, games_b in match.get_score())
     return [
-        (texts.TEAM_A_LABEL, " / ".join(names[:2])),
-        (texts.TEAM_B_LABEL, " / ".join(names[2:])),
-        (texts.SCORE_LABEL, score),
+        (texts.TEAM_A_LABEL, " / ".join(names[:TEAM_SIZE])),
+        (texts.TEAM_B_LABEL, " / ".join(names[TEAM_SIZE:])),
+        (texts.SCORE_LABEL, format_score(match.get_score())),
     ]

@@ -12,7 +12,7 @@ from remontada.emails.rendering import render_unsubscribe_page
 from remontada.emails.schemas import EmailInviteRequest
 from remontada.emails.subscriptions import SubscriberKind, decode_subscriber, unsubscribe_recipient
 from remontada.leagues.access import get_admin_league
-from remontada.leagues.errors import AdminRequiredError, LeagueNotFoundError
+from remontada.leagues.errors import ADMIN_ERRORS
 
 APP_URL = "remontada://"
 PAGE_HEADERS = {
@@ -27,7 +27,7 @@ router = APIRouter(tags=["leagues"])
 @router.post(
     "/leagues/{league_id}/email-invites",
     status_code=204,
-    responses=declare_errors(LeagueNotFoundError, AdminRequiredError, RateLimitedError),
+    responses=declare_errors(*ADMIN_ERRORS, RateLimitedError),
 )
 def send_email_invite(league_id: UUID, request: EmailInviteRequest, caller: Caller) -> None:
     with caller.begin() as context:

@@ -5,8 +5,6 @@ import io
 import re
 from collections.abc import Iterable, Sequence
 
-from remontada.matches.score import SetGames
-
 CsvRow = Sequence[str | int | float | None]
 
 # A spreadsheet evaluates a cell that starts with one of these characters. Text that already has
@@ -25,10 +23,6 @@ def encode_csv(rows: Iterable[CsvRow]) -> bytes:
 
 def unescape_text(cell: str) -> str:
     return cell.removeprefix("'") if _FORMULA_START.match(cell) else cell
-
-
-def format_score(sets: Iterable[SetGames]) -> str:
-    return " ".join(f"{games_a}-{games_b}" for games_a, games_b in sets)
 
 
 def _escape_text(text: str) -> str:

@@ -4,18 +4,25 @@ from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Executable, case, or_, select
+from sqlalchemy import Executable, case, func, or_, select
+from sqlalchemy.orm import aliased
 
 from remontada.auth.dependencies import RequestContext
 from remontada.auth.models import Identity
 from remontada.clubs.models import Club
-from remontada.exports.csv_format import CsvRow, format_score
+from remontada.exports.csv_format import CsvRow
 from remontada.exports.seasons import MATCH_HEADER
 from remontada.friendships.models import Block, Friendship
 from remontada.leagues.access import build_league_visible_filter
 from remontada.leagues.models import League, Membership
-from remontada.matches.access import select_slot_player_ids
-from remontada.matches.models import RESULT_STATUSES, Match, MatchPlayer, MatchStatus
+from remontada.matches.models import (
+    RESULT_STATUSES,
+    InvitationResponse,
+    Match,
+    MatchPlayer,
+    MatchStatus,
+)
+from remontada.matches.score import format_score
 from remontada.moderation.models import Report
 from remontada.players.models import Player
 from remontada.players.summaries import build_photo_url, load_player_summaries
@@ -115,8 +122,14 @@ def _build_match_rows(context: RequestContext) -> list[CsvRow]:
         )
         .scalar_subquery()
     )
+    slot = aliased(MatchPlayer)
+    player_ids_by_slot = (
+        select(func.jsonb_object_agg(slot.slot, slot.player_id))
+        .where(slot.match_id == Match.id, slot.response != InvitationResponse.DECLINED)
+        .scalar_subquery()
+    )
     rows = context.session.execute(
-        select(Match, select_slot_player_ids(), Club.name, global_delta)
+        select(Match, player_ids_by_slot, Club.name, global_delta)
         .join(MatchPlayer, MatchPlayer.match_id == Match.id)
         .outerjoin(Club, Club.id == Match.club_id)
         .where(
@@ -125,16 +138,14 @@ def _build_match_rows(context: RequestContext) -> list[CsvRow]:
         )
         .order_by(Match.played_at, Match.scheduled_at, Match.created_at)
     ).all()
-    all_player_ids = (player_id for _, player_ids, _, _ in rows for player_id in player_ids)
+    all_player_ids = (UUID(player_id) for _, lineup, _, _ in rows for player_id in lineup.values())
     players = load_player_summaries(context.session, all_player_ids, context.locale)
-
     table: list[CsvRow] = [(*MATCH_HEADER, "status", "club", "global_rating_change")]
-    for match, player_ids, club_name, delta in rows:
-        names = [players[player_id].display_name for player_id in player_ids]
-        open_slots = [""] * (SLOT_COUNT - len(names))
+    for match, lineup, club_name, delta in rows:
+        names = [""] * SLOT_COUNT
+        for slot_index, player_id in lineup.items():
+            names[int(slot_index)] = players[UUID(player_id)].display_name
         time = match.played_at or match.scheduled_at
         score = format_score(match.get_score())
-        table.append(
-            _format_values([time, *names, *open_slots, score, match.status, club_name, delta])
-        )
+        table.append(_format_values([time, *names, score, match.status, club_name, delta]))
     return table

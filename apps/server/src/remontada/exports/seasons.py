@@ -1,8 +1,9 @@
 from remontada.auth.dependencies import RequestContext
-from remontada.exports.csv_format import CsvRow, format_score
+from remontada.exports.csv_format import CsvRow
 from remontada.exports.results import get_time_zone, load_season_results
 from remontada.exports.roster import load_roster
 from remontada.leagues.models import Season
+from remontada.matches.score import format_score
 from remontada.rankings.standings import load_all_standings
 
 MATCH_HEADER = (

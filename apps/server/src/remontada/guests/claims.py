@@ -118,7 +118,7 @@ def _move_match_slots(session: Session, guest_id: UUID, claimant_id: UUID) -> No
         .join(MatchPlayer, MatchPlayer.match_id == Match.id)
         .where(is_guest_slot, Match.status == MatchStatus.SCHEDULED)
         .order_by(Match.id)
-        .with_for_update(of=Match)
+        .with_for_update(of=Match, key_share=True)
     ).all()
     # Only a scheduled or a cancelled match can list both, and there the guest's slot reopens.
     claimant_match_ids = select(MatchPlayer.match_id).where(MatchPlayer.player_id == claimant_id)

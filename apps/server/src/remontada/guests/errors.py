@@ -34,5 +34,5 @@ class ClaimantHasMatchesError(ApiError):
     code = "claimant_has_matches"
     message = LocalizedText(
         en="Only a member with no results in this league can take over a guest's history.",
-        es="Solo puede reclamar un invitado quien aún no tiene resultados en esta liga.",
+        es="Solo puede reclamar a un invitado quien aún no tiene resultados en esta liga.",
     )

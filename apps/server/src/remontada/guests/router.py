@@ -23,16 +23,13 @@ from remontada.guests.schemas import (
 )
 from remontada.leagues.access import LeagueLock, get_admin_league, get_member_league
 from remontada.leagues.errors import (
+    ADMIN_ERRORS,
+    MEMBER_ERRORS,
     AdminRequiredError,
     LeagueFullError,
-    LeagueNotFoundError,
-    MembershipRequiredError,
 )
 
 router = APIRouter(prefix="/leagues/{league_id}", tags=["guests"])
-
-ADMIN_ERRORS = (LeagueNotFoundError, AdminRequiredError)
-MEMBER_ERRORS = (LeagueNotFoundError, MembershipRequiredError)
 
 
 @router.get("/guests", responses=declare_errors(*MEMBER_ERRORS))

@@ -6,7 +6,7 @@ Writers hold the locks that `lock_admin_league` takes.
 from collections.abc import Collection, Mapping
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Select, delete, exists, select
+from sqlalchemy import ColumnElement, and_, delete, exists, select
 from sqlalchemy.orm import Session
 
 from remontada.auth.dependencies import RequestContext
@@ -31,14 +31,14 @@ def lock_admin_league(context: RequestContext, *, league_id: UUID) -> League:
     )
 
 
-def select_guests(league_id: UUID) -> Select[Player]:
-    return select(Player).where(
-        Player.guest_league_id == league_id, Player.id.in_(select_member_ids(league_id))
-    )
+def build_guest_filter(league_id: UUID) -> ColumnElement[bool]:
+    return and_(Player.guest_league_id == league_id, Player.id.in_(select_member_ids(league_id)))
 
 
 def get_guest(session: Session, *, league_id: UUID, guest_id: UUID) -> Player:
-    guest = session.scalar(select_guests(league_id).where(Player.id == guest_id))
+    guest = session.scalar(
+        select(Player).where(Player.id == guest_id, build_guest_filter(league_id))
+    )
     if guest is None:
         raise GuestNotFoundError
     return guest
@@ -115,10 +115,10 @@ def _build_guest(league_id: UUID, guest_id: UUID, name: str) -> Player:
 
 
 def _check_name_is_free(session: Session, league: League, guest_id: UUID, name: str) -> None:
-    namesake = exists().where(
+    is_name_taken = exists().where(
         Player.id.in_(select_member_ids(league.id)),
         Player.id != guest_id,
         Player.search_name == normalize_search_text(name),
     )
-    if session.scalar(select(namesake)):
+    if session.scalar(select(is_name_taken)):
         raise GuestNameTakenError

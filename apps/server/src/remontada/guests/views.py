@@ -4,44 +4,27 @@ from uuid import UUID
 from sqlalchemy import func, select, tuple_
 
 from remontada.auth.dependencies import RequestContext
-from remontada.core.pagination import Cursor, PageRequest
-from remontada.core.schemas import Instant
+from remontada.core.pagination import CreationCursor, PageRequest
 from remontada.core.text import build_contains_pattern
+from remontada.friendships.lists import fetch_player_page
 from remontada.guests.claims import has_results, select_claims
 from remontada.guests.models import GuestClaim
 from remontada.guests.schemas import Guest, GuestClaimPage, GuestClaimView, GuestPage
-from remontada.guests.service import select_guests
+from remontada.guests.service import build_guest_filter
 from remontada.matches.models import Match, MatchPlayer, MatchStatus
 from remontada.players.models import Player
 from remontada.players.summaries import build_player_summary, load_player_summaries
-
-
-class GuestCursor(Cursor):
-    search_name: str
-    id: UUID
-
-
-class ClaimCursor(Cursor):
-    created_at: Instant
-    id: UUID
 
 
 def list_guests(
     context: RequestContext, *, league_id: UUID, query: str, page: PageRequest
 ) -> GuestPage:
     session = context.session
-    statement = (
-        select_guests(league_id)
-        .where(Player.search_name.like(build_contains_pattern(query)))
-        .order_by(Player.search_name, Player.id)
-        .limit(page.fetch_limit)
-    )
-    if cursor := page.decode_cursor(GuestCursor):
-        position = tuple_(Player.search_name, Player.id)
-        statement = statement.where(position > (cursor.search_name, cursor.id))
-    guests, next_cursor = page.split_rows(
-        session.scalars(statement).all(),
-        lambda guest: GuestCursor(search_name=guest.search_name, id=guest.id),
+    guests, next_cursor = fetch_player_page(
+        session,
+        build_guest_filter(league_id),
+        Player.search_name.like(build_contains_pattern(query)),
+        page=page,
     )
     own_claims = session.scalars(
         select_claims(league_id).where(GuestClaim.claimant_id == context.player_id)
@@ -60,12 +43,12 @@ def list_claims(context: RequestContext, *, league_id: UUID, page: PageRequest) 
         .order_by(GuestClaim.created_at, GuestClaim.id)
         .limit(page.fetch_limit)
     )
-    if cursor := page.decode_cursor(ClaimCursor):
+    if cursor := page.decode_cursor(CreationCursor):
         position = tuple_(GuestClaim.created_at, GuestClaim.id)
         statement = statement.where(position > (cursor.created_at, cursor.id))
     claims, next_cursor = page.split_rows(
         context.session.scalars(statement).all(),
-        lambda claim: ClaimCursor(created_at=claim.created_at, id=claim.id),
+        lambda claim: CreationCursor(created_at=claim.created_at, id=claim.id),
     )
     return GuestClaimPage(items=build_claim_views(context, claims), next_cursor=next_cursor)
 

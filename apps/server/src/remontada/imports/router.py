@@ -14,11 +14,10 @@ from remontada.imports.preview import build_preview
 from remontada.imports.schemas import ImportPage, ImportPreview, ImportSummary, ImportUpload
 from remontada.imports.upload import parse_upload
 from remontada.leagues.access import get_admin_league
-from remontada.leagues.errors import AdminRequiredError, LeagueNotFoundError
+from remontada.leagues.errors import ADMIN_ERRORS
 
 router = APIRouter(prefix="/leagues/{league_id}/imports", tags=["imports"])
 
-ADMIN_ERRORS = (LeagueNotFoundError, AdminRequiredError)
 UPLOAD_ERRORS = (
     *ADMIN_ERRORS,
     BodyTooLargeError,

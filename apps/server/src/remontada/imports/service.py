@@ -7,8 +7,7 @@ from sqlalchemy import delete, insert, select, tuple_
 from sqlalchemy.orm import Session
 
 from remontada.auth.dependencies import RequestContext
-from remontada.core.pagination import Cursor, PageRequest
-from remontada.core.schemas import Instant
+from remontada.core.pagination import CreationCursor, PageRequest
 from remontada.guests.models import PlayerAlias
 from remontada.guests.service import delete_unused_guests, insert_guests
 from remontada.imports.bulk import insert_rows
@@ -30,11 +29,6 @@ from remontada.notifications.events import EventType, RealtimeEvent
 from remontada.ratings.engine import apply_matches, remove_matches
 from remontada.ratings.replay import OrderKey, RatedMatch
 from remontada.ratings.scopes import RatingScope, build_season_key
-
-
-class ImportCursor(Cursor):
-    created_at: Instant
-    id: UUID
 
 
 def store_import(context: RequestContext, *, league: League, plan: ImportPlan) -> ImportSummary:
@@ -70,12 +64,12 @@ def list_imports(session: Session, *, league_id: UUID, page: PageRequest) -> Imp
         .order_by(MatchImport.created_at.desc(), MatchImport.id.desc())
         .limit(page.fetch_limit)
     )
-    if cursor := page.decode_cursor(ImportCursor):
+    if cursor := page.decode_cursor(CreationCursor):
         position = tuple_(MatchImport.created_at, MatchImport.id)
         statement = statement.where(position < (cursor.created_at, cursor.id))
     items, next_cursor = page.split_rows(
         [_build_summary(*row) for row in session.execute(statement)],
-        lambda summary: ImportCursor(created_at=summary.created_at, id=summary.id),
+        lambda summary: CreationCursor(created_at=summary.created_at, id=summary.id),
     )
     return ImportPage(items=items, next_cursor=next_cursor)
 

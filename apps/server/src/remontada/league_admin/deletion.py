@@ -4,12 +4,10 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from remontada.core.clock import get_current_time
-from remontada.leagues.memberships import publish_league_event
+from remontada.leagues.memberships import publish_league_event, resolve_admin_requests
 from remontada.leagues.models import League, Membership, MembershipStatus
 from remontada.matches.deletion import cancel_match
 from remontada.matches.models import Match, MatchStatus
-from remontada.notifications.models import NotificationKind
-from remontada.notifications.service import resolve_notifications
 
 
 def delete_league(session: Session, *, league: League, actor_id: UUID | None) -> None:
@@ -33,11 +31,7 @@ def delete_league(session: Session, *, league: League, actor_id: UUID | None) ->
         .where(Membership.league_id == league.id, Membership.status == MembershipStatus.PENDING)
         .returning(Membership.player_id)
     ).all()
-    resolve_notifications(
-        session,
-        kinds=[NotificationKind.LEAGUE_REQUEST, NotificationKind.GUEST_CLAIM_REQUESTED],
-        league_id=league.id,
-    )
+    resolve_admin_requests(session, league_id=league.id)
     publish_league_event(session, league_id=league.id, extra_player_ids=applicant_ids)
     league.deleted_at = get_current_time()
     league.invite_code = None

@@ -9,8 +9,8 @@ from remontada.league_admin import deletion, departures, seasons
 from remontada.leagues import memberships, service
 from remontada.leagues.access import LeagueLock, get_admin_league
 from remontada.leagues.errors import (
+    ADMIN_ERRORS,
     AdminCannotLeaveError,
-    AdminRequiredError,
     InvalidAdminError,
     JoinRequestNotFoundError,
     LeagueFullError,
@@ -29,8 +29,6 @@ from remontada.leagues.schemas import (
 )
 from remontada.leagues.summaries import build_league_detail, build_season_view
 from remontada.ratings.lock import acquire_rating_lock
-
-ADMIN_ERRORS = (LeagueNotFoundError, AdminRequiredError)
 
 router = APIRouter(prefix="/leagues/{league_id}", tags=["leagues"])
 

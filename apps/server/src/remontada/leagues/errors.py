@@ -93,3 +93,7 @@ class SeasonAlreadyEndedError(ApiError):
     message = LocalizedText(
         en="This season has already ended.", es="Esta temporada ya ha terminado."
     )
+
+
+MEMBER_ERRORS = (LeagueNotFoundError, MembershipRequiredError)
+ADMIN_ERRORS = (LeagueNotFoundError, AdminRequiredError)

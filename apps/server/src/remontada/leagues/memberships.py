@@ -150,7 +150,7 @@ def transfer_admin(session: Session, *, league: League, player_id: UUID) -> None
     if session.scalar(candidate) is None:
         raise InvalidAdminError
     previous_admin_id, league.admin_id = league.admin_id, player_id
-    resolve_notifications(session, kinds=[NotificationKind.LEAGUE_REQUEST], league_id=league.id)
+    resolve_admin_requests(session, league_id=league.id)
     create_notifications(
         session,
         kind=NotificationKind.ADMIN_TRANSFERRED,
@@ -158,6 +158,12 @@ def transfer_admin(session: Session, *, league: League, player_id: UUID) -> None
         league_id=league.id,
     )
     publish_league_event(session, league_id=league.id)
+
+
+def resolve_admin_requests(session: Session, *, league_id: UUID) -> None:
+    """Resolve the notifications that ask the league's admin for an answer."""
+    kinds = [NotificationKind.LEAGUE_REQUEST, NotificationKind.GUEST_CLAIM_REQUESTED]
+    resolve_notifications(session, kinds=kinds, league_id=league_id)
 
 
 def _check_capacity(session: Session, league: League, member_limit: int) -> None:

@@ -13,7 +13,7 @@ from remontada.core.text import SearchText
 from remontada.leagues import lists, memberships, service
 from remontada.leagues.access import LeagueLock, get_admin_league, get_visible_league
 from remontada.leagues.errors import (
-    AdminRequiredError,
+    ADMIN_ERRORS,
     InviteCodeNotFoundError,
     LeagueFullError,
     LeagueNotFoundError,
@@ -86,9 +86,7 @@ def join_public_league(league_id: UUID, caller: Caller) -> LeagueDetail:
         return _join_league(context, league)
 
 
-@router.get(
-    "/{league_id}/members", responses=declare_errors(LeagueNotFoundError, AdminRequiredError)
-)
+@router.get("/{league_id}/members", responses=declare_errors(*ADMIN_ERRORS))
 def list_members(
     league_id: UUID,
     caller: Caller,

@@ -1,6 +1,6 @@
 """Score validation. It has no I/O; the app's validation is tested against the same cases."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 
@@ -48,6 +48,10 @@ def calculate_result(sets: Sequence[SetGames]) -> MatchResult:
         is_team_a_winner=_calculate_set_difference(sets) > 0,
         game_difference=sum(games_a - games_b for games_a, games_b in sets),
     )
+
+
+def format_score(sets: Iterable[SetGames]) -> str:
+    return " ".join(f"{games_a}-{games_b}" for games_a, games_b in sets)
 
 
 def _is_valid_set(games: SetGames, set_index: int) -> bool:

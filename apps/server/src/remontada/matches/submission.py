@@ -79,8 +79,6 @@ def resubmit_match(
     lock_match(session, match)
     _check_editable(match, logger_id, request.revision)
     previous_player_ids = _clear_lineup(session, match)
-    if match.league_id not in (None, result_context.league_id):
-        publish_match_event(session, match, EventType.MATCH_DELETED, [])
     match.revision += 1
     _store_result(session, match, request, result_context, logger_id=logger_id)
     _announce_result(session, match, request, result_context, previous_player_ids)
@@ -155,6 +153,9 @@ def _store_result(
     *,
     logger_id: UUID,
 ) -> None:
+    if match.league_id not in (None, result_context.league_id):
+        # For the members of the league that the match leaves, it no longer exists.
+        publish_match_event(session, match, EventType.MATCH_DELETED, [])
     _copy_result(match, result, result_context)
     match.status = MatchStatus.PENDING
     match.logged_by_id = logger_id

@@ -4,8 +4,7 @@ from uuid import UUID
 from sqlalchemy import select, tuple_
 
 from remontada.auth.dependencies import RequestContext
-from remontada.core.pagination import Cursor, PageRequest
-from remontada.core.schemas import Instant
+from remontada.core.pagination import CreationCursor, PageRequest
 from remontada.leagues.access import build_league_visible_filter
 from remontada.leagues.models import League
 from remontada.leagues.schemas import LeagueReference
@@ -17,11 +16,6 @@ from remontada.notifications.service import count_unread_notifications
 from remontada.players.summaries import load_player_summaries
 
 
-class NotificationCursor(Cursor):
-    created_at: Instant
-    id: UUID
-
-
 def list_notifications(context: RequestContext, *, page: PageRequest) -> NotificationPage:
     session, viewer_id = context.session, context.player_id
     statement = (
@@ -30,13 +24,13 @@ def list_notifications(context: RequestContext, *, page: PageRequest) -> Notific
         .order_by(Notification.created_at.desc(), Notification.id.desc())
         .limit(page.fetch_limit)
     )
-    if cursor := page.decode_cursor(NotificationCursor):
+    if cursor := page.decode_cursor(CreationCursor):
         statement = statement.where(
             tuple_(Notification.created_at, Notification.id) < (cursor.created_at, cursor.id)
         )
     notifications, next_cursor = page.split_rows(
         session.scalars(statement).all(),
-        lambda row: NotificationCursor(created_at=row.created_at, id=row.id),
+        lambda row: CreationCursor(created_at=row.created_at, id=row.id),
     )
 
     actors = load_player_summaries(session, [row.actor_id for row in notifications], context.locale)

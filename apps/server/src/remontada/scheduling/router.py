@@ -8,7 +8,7 @@ from remontada.clubs.errors import UnknownClubError
 from remontada.core.errors import declare_errors
 from remontada.core.pagination import PageQuery
 from remontada.core.rate_limits import RateLimitedError
-from remontada.leagues.errors import LeagueNotFoundError, MembershipRequiredError
+from remontada.leagues.errors import MEMBER_ERRORS
 from remontada.matches.errors import (
     MatchNotFoundError,
     PlayerNotEligibleError,
@@ -16,6 +16,7 @@ from remontada.matches.errors import (
 )
 from remontada.matches.schemas import MatchDetail, MatchPage
 from remontada.matches.views import build_match_detail
+from remontada.players.locks import block_account_deletions
 from remontada.reminders import service as reminders
 from remontada.scheduling import errors, lists, responses, service
 from remontada.scheduling.schemas import (
@@ -25,7 +26,6 @@ from remontada.scheduling.schemas import (
     ScheduleRequest,
 )
 
-LEAGUE_ERRORS = (LeagueNotFoundError, MembershipRequiredError)
 MATCH_ERRORS = (MatchNotFoundError, errors.MatchNotScheduledError)
 SCHEDULE_ERRORS = (
     UnknownClubError,
@@ -45,7 +45,7 @@ router = APIRouter(tags=["scheduling"])
     "/scheduled-matches",
     status_code=201,
     responses=declare_errors(
-        *LEAGUE_ERRORS,
+        *MEMBER_ERRORS,
         *SCHEDULE_ERRORS,
         errors.TooFewPlayersError,
         errors.MatchIdInUseError,
@@ -54,10 +54,11 @@ router = APIRouter(tags=["scheduling"])
 )
 def schedule_match(request: ScheduleMatchRequest, caller: Caller) -> MatchDetail:
     with caller.begin() as context:
+        block_account_deletions(context.session, request.player_ids)
         return build_match_detail(context, service.schedule_match(context, request=request))
 
 
-@router.get("/scheduled-matches", responses=declare_errors(*LEAGUE_ERRORS))
+@router.get("/scheduled-matches", responses=declare_errors(*MEMBER_ERRORS))
 def list_scheduled_matches(
     caller: Caller,
     page: PageQuery,
@@ -74,6 +75,7 @@ def list_scheduled_matches(
 )
 def update_scheduled_match(match_id: UUID, request: ScheduleRequest, caller: Caller) -> MatchDetail:
     with caller.begin() as context:
+        block_account_deletions(context.session, request.player_ids)
         match = service.lock_scheduled_match(context, match_id=match_id)
         service.update_scheduled_match(context, match=match, request=request)
         return build_match_detail(context, match)

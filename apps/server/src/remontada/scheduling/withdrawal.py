@@ -41,10 +41,10 @@ def withdraw_from_scheduled_matches(
 
 
 def _reopen_slot(session: Session, match: Match, player_id: UUID) -> None:
-    session.execute(
-        delete(MatchPlayer).where(
-            MatchPlayer.match_id == match.id, MatchPlayer.player_id == player_id
-        )
+    response = session.scalar(
+        delete(MatchPlayer)
+        .where(MatchPlayer.match_id == match.id, MatchPlayer.player_id == player_id)
+        .returning(MatchPlayer.response)
     )
     resolve_notifications(session, match_id=match.id, recipient_ids=[player_id])
     organiser_id = _find_organiser(session, match)
@@ -52,7 +52,7 @@ def _reopen_slot(session: Session, match: Match, player_id: UUID) -> None:
         cancel_match(session, match=match, actor_id=None)
         return
     match.organiser_id = organiser_id
-    if get_scheduled_at(match) > get_current_time():
+    if response is not InvitationResponse.DECLINED and get_scheduled_at(match) > get_current_time():
         notify_players(
             session,
             match,

@@ -4,7 +4,6 @@ import re
 from dataclasses import dataclass, field
 from datetime import date
 
-from remontada.exports.csv_format import format_score
 from remontada.imports.errors import SecondTableError
 from remontada.imports.parsing.columns import Layout, is_result_header
 from remontada.imports.parsing.dates import WrittenDate, is_full_date, read_date
@@ -24,7 +23,7 @@ from remontada.imports.parsing.scores import is_score, join_game_counts, parse_s
 from remontada.imports.parsing.tables import TableRow
 from remontada.imports.parsing.teams import read_both_teams, read_player, read_team
 from remontada.imports.parsing.words import is_placeholder, split_words
-from remontada.matches.score import SetGames, calculate_result
+from remontada.matches.score import SetGames, calculate_result, format_score
 
 _WRITTEN_SET = re.compile(r"(?<![\d/-])([67] ?[-/:;,] ?[0-7]|[0-5] ?[-/:;,] ?[67])(?![\d/-])")
 _TOTAL_LABEL = re.compile(

@@ -5,7 +5,6 @@ import unicodedata
 from collections.abc import Iterable
 from functools import lru_cache
 
-from remontada.exports.csv_format import format_score
 from remontada.imports.parsing.dates import MONTH_NUMBERS
 from remontada.imports.parsing.row_errors import RowError, RowErrorCode
 from remontada.imports.parsing.words import is_placeholder, split_words
@@ -14,6 +13,7 @@ from remontada.matches.score import (
     ScoreErrorCode,
     SetGames,
     find_score_error,
+    format_score,
 )
 
 SET_GAMES = 6
