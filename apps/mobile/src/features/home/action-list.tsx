@@ -14,7 +14,11 @@ const COLLAPSED_MATCH_COUNT = 4;
 export function ActionList({ matches }: { matches: MatchView[] }): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleMatches = isExpanded ? matches : matches.slice(0, COLLAPSED_MATCH_COUNT);
+  // Results to confirm come first: they have a deadline, and the hero above shows their effect.
+  const sortedMatches = [...matches].sort(
+    (a, b) => Number(b.status === "pending") - Number(a.status === "pending"),
+  );
+  const visibleMatches = isExpanded ? sortedMatches : sortedMatches.slice(0, COLLAPSED_MATCH_COUNT);
   const hiddenCount = matches.length - visibleMatches.length;
 
   return (

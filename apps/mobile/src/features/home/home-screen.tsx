@@ -1,4 +1,4 @@
-import { Confetti } from "@remontada/ui";
+import { Confetti, useIsNarrow } from "@remontada/ui";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,6 +6,7 @@ import { QueryBoundary } from "../../components/query-boundary";
 import { ScrollContent } from "../../components/scroll-content";
 import { TabScreen } from "../../components/tab-screen";
 import { getShortName } from "../../format/names";
+import { useIsOnline } from "../../hooks/use-is-online";
 import { LeagueSection } from "../leagues/league-section";
 import { QueuedMatchList } from "../match-queue/queued-match-list";
 import { NotificationBell } from "../notifications/notification-bell";
@@ -22,11 +23,14 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useHome();
   const { seenHome, change } = useRatingChange(query.data);
+  const isOnline = useIsOnline();
+  // On a narrow screen the offline label leaves no room for the greeting.
+  const hasRoomForGreeting = !useIsNarrow() || isOnline;
 
   return (
     <TabScreen
       title={
-        query.data
+        query.data && hasRoomForGreeting
           ? t("home.greeting", { name: getShortName(query.data.player) })
           : t("common.tabs.home")
       }

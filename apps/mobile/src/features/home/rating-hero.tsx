@@ -27,7 +27,7 @@ import { useFormatters } from "../../hooks/use-formatters";
 import { useIsOnline } from "../../hooks/use-is-online";
 
 const MIN_SPARKLINE_WIDTH = 48;
-const MAX_SPARKLINE_WIDTH = 130;
+const MAX_SPARKLINE_WIDTH = 116;
 
 /** Scales its children in with an overshoot when it mounts. */
 function ScaleIn({ children }: { children: ReactNode }): ReactElement {

@@ -8,7 +8,6 @@ import {
   SegmentedTabs,
   SkeletonGroup,
   SkeletonRows,
-  useScreenScrollProps,
   YStack,
 } from "@remontada/ui";
 import { useRouter } from "expo-router";
@@ -28,8 +27,6 @@ import { useRankings, useRatingHistory } from "./use-rankings";
 
 const AUDIENCES: RankingAudience[] = ["friends", "all"];
 const CATEGORIES: Category[] = ["men", "women", "mixed", "open"];
-/** Lets the last row scroll clear of the pinned one. */
-const PINNED_ROW_CLEARANCE = 80;
 
 export function RankingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +36,6 @@ export function RankingsScreen(): ReactElement {
   const query = useRankings(audience, category);
   const historyQuery = useRatingHistory(category);
   const { isOffScreen, listProps } = useRowVisibility<RankingRow>(useViewerId());
-  const { contentContainerStyle } = useScreenScrollProps();
   const firstPage = query.data?.pages[0];
   const viewerRow = firstPage?.items.length ? firstPage.viewerRow : undefined;
 
@@ -81,7 +77,6 @@ export function RankingsScreen(): ReactElement {
           keyExtractor={(row) => row.player.id}
           renderItem={(row) => <RankingListRow row={row} />}
           CellRendererComponent={SlidingCell}
-          contentContainerStyle={{ ...contentContainerStyle, paddingBottom: PINNED_ROW_CLEARANCE }}
           onRefresh={historyQuery.refetch}
           header={header}
           skeleton={

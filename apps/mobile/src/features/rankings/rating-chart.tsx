@@ -9,7 +9,7 @@ import { RatingMarker } from "./rating-marker";
 import { AXIS_WIDTH, PLOT_HEIGHT, PLOT_TOP, RatingPlot } from "./rating-plot";
 import { getRatingAxis, getRatingSeries } from "./rating-series";
 
-export const CHART_HEIGHT = PLOT_TOP + PLOT_HEIGHT + 26;
+export const CHART_HEIGHT = PLOT_TOP + PLOT_HEIGHT + 22;
 /** Leaves room for the marker of the last point. */
 const END_MARGIN = 6;
 const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
@@ -135,5 +135,5 @@ export function RatingChart({ points, selectedPoint, onSelect }: RatingChartProp
 const styles = StyleSheet.create({
   // With "box-only", `locationX` is relative to the chart instead of a touched child.
   chart: { height: CHART_HEIGHT, pointerEvents: "box-only" },
-  drawing: { overflow: "hidden", pointerEvents: "none" },
+  drawing: { paddingTop: PLOT_TOP, overflow: "hidden", pointerEvents: "none" },
 });

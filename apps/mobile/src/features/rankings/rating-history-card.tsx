@@ -5,6 +5,7 @@ import {
   Card,
   DeltaPill,
   formatSignedNumber,
+  IconTile,
   Pill,
   Skeleton,
   SkeletonGroup,
@@ -13,6 +14,7 @@ import {
   YStack,
 } from "@remontada/ui";
 import { useRouter } from "expo-router";
+import ChartLine from "lucide-react-native/icons/chart-line";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
 import { type ReactElement, useState } from "react";
@@ -128,8 +130,9 @@ export function RatingHistoryCard({ query, category }: RatingHistoryCardProps): 
   if (query.isError || query.isPaused) {
     return (
       <Card {...CARD_PROPS} gap={12} alignItems="center" justifyContent="center">
+        <IconTile icon={ChartLine} tone="neutral" />
         <Text color="$muted" textAlign="center">
-          {t(query.isPaused ? "common.errors.offlineMessage" : "rankings.history.loadError")}
+          {t(query.isPaused ? "rankings.history.offline" : "rankings.history.loadError")}
         </Text>
         {query.isError && (
           <Button

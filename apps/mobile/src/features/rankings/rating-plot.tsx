@@ -6,8 +6,8 @@ import { useReducedMotion } from "react-native-reanimated";
 import { getRatingAxis } from "./rating-series";
 
 export const AXIS_WIDTH = 36;
-export const PLOT_HEIGHT = 104;
-/** The library draws the highest rule this far below the top of the chart. */
+export const PLOT_HEIGHT = 108;
+/** Room above the highest rule for its label. */
 export const PLOT_TOP = 10;
 
 interface RatingPlotProps {

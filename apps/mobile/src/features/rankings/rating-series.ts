@@ -1,7 +1,7 @@
 import type { RatingPoint } from "@remontada/api-client";
 
 const MIN_AXIS_STEP = 10;
-const MAX_SECTION_COUNT = 3;
+const MAX_SECTION_COUNT = 4;
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 const WEEKS_PER_MONTH = 52 / 12;
 

@@ -15,6 +15,7 @@ export const rankings = {
     categoryTitle: "Your rating · {{category}}",
     empty: "Your chart starts with your first confirmed match.",
     loadError: "We couldn’t load your rating history.",
+    offline: "Your rating history needs a connection.",
     viewMatch: "View match",
     trend: {
       matches_one: "{{delta}} in {{count}} match",
