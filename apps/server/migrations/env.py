@@ -1,18 +1,9 @@
 import os
-from importlib import import_module
-from pathlib import Path
 
 from alembic import context
 from sqlalchemy import NullPool, create_engine
 
-import remontada
-from remontada.core.database import Base, parse_database_url
-
-
-def import_models() -> None:
-    """Register every feature package's tables in Base.metadata."""
-    for models_path in sorted(Path(remontada.__file__).parent.glob("*/models.py")):
-        import_module(f"remontada.{models_path.parent.name}.models")
+from remontada.core.database import Base, import_models, parse_database_url
 
 
 def run_migrations() -> None:

@@ -11,23 +11,31 @@ from remontada_dev.settings import DevelopmentSettings
 from tests.support.production import PRODUCTION_VALUES, create_production_settings
 
 
-def import_modules(modules, values):
+def run_python(code, values):
     environment = {
         name.upper(): value if isinstance(value, str) else json.dumps(value)
         for name, value in values.items()
     }
-    command = [sys.executable, "-c", f"import {modules}"]
+    command = [sys.executable, "-c", code]
     return subprocess.run(command, env=environment, capture_output=True, text=True, check=False)
 
 
-def test_production_entry_points_load_with_complete_settings():
-    result = import_modules("remontada.main, remontada.worker", PRODUCTION_VALUES)
+def test_the_api_loads_with_complete_settings():
+    result = run_python("import remontada.main", PRODUCTION_VALUES)
+
+    assert result.returncode == 0, result.stderr
+
+
+def test_the_worker_alone_resolves_every_foreign_key():
+    code = "import remontada.worker; remontada.core.database.Base.metadata.sorted_tables"
+
+    result = run_python(code, PRODUCTION_VALUES)
 
     assert result.returncode == 0, result.stderr
 
 
 def test_refusal_names_the_setting_without_printing_secrets():
-    result = import_modules("remontada.main", PRODUCTION_VALUES | {"encryption_key": ""})
+    result = run_python("import remontada.main", PRODUCTION_VALUES | {"encryption_key": ""})
 
     assert result.returncode == 1
     assert "encryption_key\n  Field required" in result.stderr

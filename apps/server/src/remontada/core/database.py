@@ -1,5 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
+from importlib import import_module
+from pathlib import Path
 from typing import ClassVar
 
 from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
@@ -70,5 +72,13 @@ def create_database_engine(settings: Settings) -> Engine:
     )
 
 
+def import_models() -> None:
+    """Register every feature package's tables in Base.metadata."""
+    for models_path in sorted(Path(__file__).parents[1].glob("*/models.py")):
+        import_module(f"remontada.{models_path.parent.name}.models")
+
+
 def create_session_factory(engine: Engine) -> SessionFactory:
+    # Foreign keys name their tables, so a flush needs models that its process may never import.
+    import_models()
     return sessionmaker(engine, expire_on_commit=False)
