@@ -44,5 +44,5 @@ def test_query_counts_do_not_grow_with_rows(league, create_player, count_queries
     assert count_queries_by_path() == initial_counts
 
 
-def test_standings_take_two_queries_after_the_session_check(league, count_queries):
-    assert count_queries(lambda: league.admin.get(f"/seasons/{league.season_id}/standings")) == 3
+def test_standings_take_one_query_after_the_session_check(league, count_queries):
+    assert count_queries(lambda: league.admin.get(f"/seasons/{league.season_id}/standings")) == 2

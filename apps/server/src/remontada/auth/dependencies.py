@@ -69,12 +69,16 @@ class AuthenticatedCaller(AnonymousCaller):
 
     @contextmanager
     def begin(self) -> Iterator[RequestContext]:
-        """Open the request's transaction, which commits when the block ends.
+        """Open the request's transaction, which commits when the block ends. A GET needs none.
 
         The handler calls this on its own thread. A dependency that held a connection while it
         waited for a thread would deadlock under load, and would commit after the response.
         """
         with self.session_factory.begin() as session:
+            if not self.is_write:
+                # At READ COMMITTED each query has its own snapshot anyway, so BEGIN and COMMIT
+                # would only add two round trips.
+                session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
             verify_session(session, self.claims.session_id, is_write=self.is_write)
             yield RequestContext(
                 session=session,

@@ -1,8 +1,10 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from remontada.auth.errors import InvalidSessionError
 from remontada.core.clock import get_current_time
@@ -22,18 +24,19 @@ class SessionClaims:
     session_id: UUID
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
 
 
 def encode_token(claims: SessionClaims, settings: Settings, **registered_claims: object) -> str:
     payload = {"sub": str(claims.player_id), "sid": str(claims.session_id), **registered_claims}
-    return jwt.encode(payload, load_signing_key(settings))
+    return jwt.encode(payload, load_signing_key(settings.secret_key))
 
 
 def decode_token(token: str, settings: Settings, audience: str) -> SessionClaims:
     try:
-        payload = jwt.decode(token, load_signing_key(settings), audience=audience)
+        payload = jwt.decode(token, load_signing_key(settings.secret_key), audience=audience)
     except jwt.InvalidTokenError as error:
         raise InvalidSessionError from error
     return SessionClaims(player_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))

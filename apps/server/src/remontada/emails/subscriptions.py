@@ -38,13 +38,15 @@ def hash_address(settings: Settings, address: str) -> str:
 def build_unsubscribe_url(settings: Settings, subscriber: Subscriber) -> str:
     """The link never expires, and is the same in every email to `subscriber`."""
     claims = {"aud": UNSUBSCRIBE_AUDIENCE, "kind": subscriber.kind.value, "sub": subscriber.key}
-    token = jwt.encode(claims, load_signing_key(settings))
+    token = jwt.encode(claims, load_signing_key(settings.secret_key))
     return f"{settings.public_url}/unsubscribe?token={token}"
 
 
 def decode_subscriber(settings: Settings, token: str) -> Subscriber | None:
     try:
-        claims = jwt.decode(token, load_signing_key(settings), audience=UNSUBSCRIBE_AUDIENCE)
+        claims = jwt.decode(
+            token, load_signing_key(settings.secret_key), audience=UNSUBSCRIBE_AUDIENCE
+        )
     except jwt.InvalidTokenError:
         return None
     return Subscriber(SubscriberKind(claims["kind"]), claims["sub"])

@@ -50,13 +50,18 @@ def format_player_name(display_name: str | None, kind: PlayerKind, locale: Local
     return display_name or UNNAMED_PLAYER_NAME.format_text(locale)
 
 
+def build_player_fields(player: PlayerSummarySource, locale: Locale) -> dict[str, object]:
+    """Return the fields of a PlayerSummary, for a model that validates many of them at once."""
+    return {
+        "id": player.id,
+        "display_name": format_player_name(player.display_name, player.kind, locale),
+        "photo_url": build_photo_url(player.photo_key),
+        "kind": player.kind,
+    }
+
+
 def build_player_summary(player: PlayerSummarySource, locale: Locale) -> PlayerSummary:
-    return PlayerSummary(
-        id=player.id,
-        display_name=format_player_name(player.display_name, player.kind, locale),
-        photo_url=build_photo_url(player.photo_key),
-        kind=player.kind,
-    )
+    return PlayerSummary.model_validate(build_player_fields(player, locale))
 
 
 def load_player_summaries(

@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from remontada.auth.dependencies import Caller
 from remontada.core.errors import declare_errors
 from remontada.core.pagination import PageQuery
+from remontada.core.threads import dispatch_once
 from remontada.leagues.errors import SeasonNotFoundError
 from remontada.rankings import player_rankings, season_summary, standings
 from remontada.rankings.schemas import (
@@ -24,6 +25,7 @@ router = APIRouter(tags=["rankings"])
 
 
 @router.get("/seasons/{season_id}/standings", responses=declare_errors(SeasonNotFoundError))
+@dispatch_once
 def get_standings(season_id: UUID, page: PageQuery, caller: Caller) -> StandingsPage:
     with caller.begin() as context:
         return standings.get_standings(context, page, season_id=season_id)

@@ -38,7 +38,7 @@ class PlayerRating(Base):
     won: Mapped[int]
     game_difference: Mapped[int]
     # True for a win, newest match first.
-    recent_form: Mapped[list[bool]] = mapped_column(ARRAY(Boolean))
+    recent_form: Mapped[list[bool]] = mapped_column(ARRAY(Boolean, dimensions=1))
     # True in the global and category scopes for an account: the all-players ranking lists these.
     is_listed: Mapped[bool]
 
