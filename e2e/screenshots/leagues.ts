@@ -144,6 +144,6 @@ defineScenario("league browser states", async ({ openPhone, t, capture }) => {
 
   await failRequests(page, /^\/leagues$/);
   await page.getByRole("searchbox").fill("norte");
-  await expect(page.getByText(t("common.errors.loadTitle"))).toBeVisible();
+  await expect(page.getByText(t("leagues.browser.loadError"))).toBeVisible();
   await capture(page, "browser-error");
 });

@@ -1,6 +1,6 @@
 export { Theme, useThemeName, XStack, YStack } from "tamagui";
 
-export { Button, type ButtonProps, type ButtonVariant } from "./controls/button";
+export { Button, type ButtonProps } from "./controls/button";
 export { Chip, ChipGroup } from "./controls/chip";
 export { IconButton, type IconButtonProps } from "./controls/icon-button";
 export type { Option, OptionControlProps } from "./controls/option";
@@ -20,13 +20,13 @@ export { type Stat, StatCells } from "./display/stat-cells";
 export { DateTile, IconTile } from "./display/tiles";
 export { Banner, Note } from "./feedback/banner";
 export { Confetti } from "./feedback/confetti";
-export { EmptyState, type EmptyStateProps, ErrorState } from "./feedback/empty-state";
+export { EmptyState, ErrorState } from "./feedback/empty-state";
 export { Skeleton, SkeletonGroup, SkeletonRows } from "./feedback/skeleton";
 export { ButtonField } from "./forms/button-field";
 export { Field, FieldError, type FieldProps } from "./forms/field";
 export { PickerSheet } from "./forms/picker-sheet";
 export { SearchField } from "./forms/search-field";
-export { SelectField, type SelectFieldProps } from "./forms/select-field";
+export { SelectField } from "./forms/select-field";
 export { TextField, type TextFieldProps } from "./forms/text-field";
 export { Ball } from "./illustrations/ball";
 export { CourtIllustration } from "./illustrations/court-illustration";
@@ -39,29 +39,23 @@ export {
   SectionHeading,
   TitleHeader,
 } from "./layout/headers";
-export { Screen, type ScreenProps } from "./layout/screen";
+export { Screen } from "./layout/screen";
 export { ScreenScroll, useScreenScrollProps } from "./layout/screen-scroll";
 export { ListGroup, ListGroupItem } from "./lists/list-group";
 export { ListRow, type ListRowProps } from "./lists/list-row";
 export { PinnedRow } from "./lists/pinned-row";
 export { RadioList, RadioRow } from "./lists/radio-list";
 export { SwitchRow } from "./lists/switch-row";
-export { Dialog, type DialogProps } from "./overlays/dialog";
+export { Dialog } from "./overlays/dialog";
 export { Sheet, type SheetProps } from "./overlays/sheet";
-export { dismissToast, showToast, type Toast } from "./overlays/toast-store";
+export { dismissToast, showToast } from "./overlays/toast-store";
 export { Icon, type IconComponent } from "./primitives/icon";
 export { SpokenSummary } from "./primitives/spoken-summary";
 export { Heading, Text, type TextProps } from "./primitives/text";
 export { Touchable } from "./primitives/touchable";
 export { useEntranceProgress } from "./primitives/use-entrance-progress";
 export { useIsNarrow } from "./primitives/use-is-narrow";
-export {
-  type ColorName,
-  type Colors,
-  colorsByScheme,
-  type ColorScheme,
-  type Tone,
-} from "./theme/colors";
+export { type ColorName, type ColorScheme, type Tone } from "./theme/colors";
 export { fontAssets, fontFamilies } from "./theme/fonts";
 export { durations, MIN_TOUCH_SIZE, radii, spacing } from "./theme/metrics";
 export type { UiLabels } from "./theme/ui-context";

@@ -1,6 +1,7 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
+import type { TextInput } from "react-native";
 
 import { IconButton } from "../controls/icon-button";
 import { useUiContext } from "../theme/ui-context";
@@ -14,6 +15,7 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
+  ref?: Ref<TextInput>;
 }
 
 export function SearchField({
@@ -21,11 +23,13 @@ export function SearchField({
   value,
   onChangeText,
   autoFocus,
+  ref,
 }: SearchFieldProps): ReactElement {
   const { labels } = useUiContext();
 
   return (
     <FramedInput
+      ref={ref}
       role="searchbox"
       aria-label={label}
       placeholder={label}

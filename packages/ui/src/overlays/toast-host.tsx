@@ -45,7 +45,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
         borderRadius="$card"
         borderWidth={1}
         borderColor="$border"
-        backgroundColor="$surface"
+        backgroundColor="$surfaceRaised"
         style={{ boxShadow: `0 6px 20px ${colors.shadow}` }}
       >
         <IconTile icon={icon} tone={tileTone} size={34} />

@@ -65,6 +65,7 @@ export function LeagueBrowserScreen(): ReactElement {
       </YStack>
       <PaginatedList
         query={query}
+        errorTitle={t("leagues.browser.loadError")}
         keyExtractor={(league) => league.id}
         renderItem={(league) => <PublicLeagueRow league={league} />}
         skeleton={

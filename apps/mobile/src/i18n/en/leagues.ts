@@ -41,6 +41,7 @@ export const leagues = {
   browser: {
     title: "Public leagues",
     search: "Search by name or club",
+    loadError: "We couldn’t load the leagues",
     emptyTitle: "No public leagues yet",
     emptyMessage: "Start the first one, and players near you can join it.",
     noResultsTitle: "No leagues found",

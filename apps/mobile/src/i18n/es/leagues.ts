@@ -44,6 +44,7 @@ export const leagues: typeof english = {
   browser: {
     title: "Ligas públicas",
     search: "Buscar por nombre o club",
+    loadError: "No hemos podido cargar las ligas",
     emptyTitle: "Aún no hay ligas públicas",
     emptyMessage: "Crea la primera para que se unan jugadores de tu zona.",
     noResultsTitle: "No hemos encontrado ligas",
