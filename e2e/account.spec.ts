@@ -1,7 +1,9 @@
 import type { Page } from "@playwright/test";
 
+import { REPOSITORY_DIRECTORY } from "../dev/scripts/python";
 import { getPlayer } from "../packages/api-client/src/generated";
 import { createPlayer } from "./support/accounts";
+import { API_URL } from "./support/environment";
 import { expect, test } from "./support/fixtures";
 import { createLeagueOfFour } from "./support/leagues";
 import { failRequests } from "./support/network";
@@ -54,6 +56,24 @@ test("an invite link survives sign-in and profile setup", async ({ openPhone }) 
   await signUp(page);
 
   await expect(page.getByText(league.name)).toBeVisible();
+});
+
+test("a saved photo is served to other players", async ({ openPhone }) => {
+  const [owner, viewer] = await Promise.all([
+    createPlayer("Nora Vidal"),
+    createPlayer("Iker Soto"),
+  ]);
+  const page = await openPhone(owner, { path: "/profile/edit" });
+  const fileChooser = page.waitForEvent("filechooser");
+
+  await page.getByRole("button", { name: "Add a photo" }).click();
+  await (await fileChooser).setFiles(`${REPOSITORY_DIRECTORY}/apps/mobile/assets/icon.png`);
+  await expect(page.getByRole("button", { name: "Change photo" })).toBeVisible();
+  await page.getByRole("button", { name: "Save" }).click();
+
+  await expect(page.getByText("Profile saved")).toBeVisible();
+  const { data } = await getPlayer({ client: viewer.client, path: { playerId: owner.id } });
+  await expect(await page.request.get(`${API_URL}${data.photoUrl}`)).toBeOK();
 });
 
 test("a deleted account becomes a former player", async ({ openPhone }) => {

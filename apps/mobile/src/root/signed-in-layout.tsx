@@ -1,5 +1,5 @@
 import { Stack, useFocusEffect, useRouter, useUnstableGlobalHref } from "expo-router";
-import type { NativeStackNavigationOptions } from "expo-router";
+import type { Href, NativeStackNavigationOptions } from "expo-router";
 import { type ReactElement, useCallback, useEffect, useState } from "react";
 
 import { setPendingHref, useSessionStore } from "../stores/session";
@@ -46,7 +46,8 @@ function PendingLinkOpener(): null {
   useEffect(() => {
     if (pendingHref !== null) {
       setPendingHref(null);
-      router.navigate(pendingHref);
+      // The router produced this href, but types it as a plain string.
+      router.navigate(pendingHref as Href);
     }
   }, [pendingHref, router]);
 
