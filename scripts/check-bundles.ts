@@ -65,7 +65,7 @@ execFileSync(
   {
     cwd: "apps/mobile",
     env: { ...process.env, EXPO_OFFLINE: "1" },
-    stdio: ["ignore", "ignore", "inherit"],
+    stdio: "inherit",
   },
 );
 
