@@ -5,7 +5,7 @@ from datetime import timedelta
 from math import ceil
 from uuid import UUID
 
-from sqlalchemy import case, update
+from sqlalchemy import bindparam, case, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -112,25 +112,32 @@ ADDRESS_FAILED_INVITE_LIMIT = RateLimit(
 )
 
 
+_IS_EXPIRED = RateLimitCounter.expires_at <= bindparam("now")
+_NEW_COUNTER = insert(RateLimitCounter)
+_COUNT_STATEMENT = _NEW_COUNTER.on_conflict_do_update(
+    index_elements=[RateLimitCounter.name, RateLimitCounter.subject],
+    set_={
+        "use_count": case((_IS_EXPIRED, 1), else_=RateLimitCounter.use_count + 1),
+        "expires_at": case(
+            (_IS_EXPIRED, _NEW_COUNTER.excluded.expires_at), else_=RateLimitCounter.expires_at
+        ),
+    },
+).returning(RateLimitCounter.use_count, RateLimitCounter.expires_at)
+
+
 def consume_quota(
     session: Session, settings: Settings, rate_limit: RateLimit, subject: UUID | str
 ) -> None:
     """Count one use by `subject` or raise RateLimitedError. A rollback undoes the count."""
     now = get_current_time()
-    window_end = now + rate_limit.window
-    is_expired = RateLimitCounter.expires_at <= now
-    use_count, expires_at = session.execute(
-        insert(RateLimitCounter)
-        .values(name=rate_limit.name, subject=str(subject), use_count=1, expires_at=window_end)
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.name, RateLimitCounter.subject],
-            set_={
-                "use_count": case((is_expired, 1), else_=RateLimitCounter.use_count + 1),
-                "expires_at": case((is_expired, window_end), else_=RateLimitCounter.expires_at),
-            },
-        )
-        .returning(RateLimitCounter.use_count, RateLimitCounter.expires_at)
-    ).one()
+    counter = {
+        "name": rate_limit.name,
+        "subject": str(subject),
+        "use_count": 1,
+        "expires_at": now + rate_limit.window,
+    }
+    result = session.connection().execute(_COUNT_STATEMENT, {**counter, "now": now})
+    use_count, expires_at = result.one()
     limit = rate_limit.get_limit(settings)
     if use_count > limit:
         raise RateLimitedError(rate_limit.message, limit=limit, retry_after=expires_at - now)

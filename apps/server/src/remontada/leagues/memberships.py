@@ -3,10 +3,11 @@
 from collections.abc import Collection, Iterable
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, SQLColumnExpression, bindparam, func, select
 from sqlalchemy.orm import Session, aliased
 
 from remontada.core.clock import get_current_time
+from remontada.core.statements import build_ids_filter
 from remontada.leagues.errors import InvalidAdminError, JoinRequestNotFoundError, LeagueFullError
 from remontada.leagues.models import League, LeagueVisibility, Membership, MembershipStatus
 from remontada.notifications.events import EventType, RealtimeEvent, publish_event
@@ -15,10 +16,16 @@ from remontada.notifications.service import create_notifications, resolve_notifi
 from remontada.players.models import Player, PlayerKind
 
 
-def select_member_ids(league_id: UUID) -> Select[UUID]:
+def select_member_ids(league_id: SQLColumnExpression[UUID] | UUID) -> Select[UUID]:
     return select(Membership.player_id).where(
         Membership.league_id == league_id, Membership.status == MembershipStatus.ACTIVE
     )
+
+
+_MEMBER_IDS_QUERY = select_member_ids(bindparam("league_id"))
+_FILTERED_MEMBER_IDS_QUERY = _MEMBER_IDS_QUERY.where(
+    build_ids_filter(Membership.player_id, "player_ids")
+)
 
 
 def select_account_member_ids(league_id: UUID) -> Select[UUID]:
@@ -32,14 +39,14 @@ def select_account_member_ids(league_id: UUID) -> Select[UUID]:
 
 
 def list_member_ids(session: Session, *, league_id: UUID) -> list[UUID]:
-    return list(session.scalars(select_member_ids(league_id)))
+    return list(session.scalars(_MEMBER_IDS_QUERY, {"league_id": league_id}))
 
 
 def filter_member_ids(
     session: Session, *, league_id: UUID, player_ids: Collection[UUID]
 ) -> set[UUID]:
-    statement = select_member_ids(league_id).where(Membership.player_id.in_(player_ids))
-    return set(session.scalars(statement))
+    parameters = {"league_id": league_id, "player_ids": list(player_ids)}
+    return set(session.scalars(_FILTERED_MEMBER_IDS_QUERY, parameters))
 
 
 def filter_league_mate_ids(

@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, Uuid, bindparam, exists, func, or_, select
+from sqlalchemy import ScalarSelect, bindparam, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session, aliased
 
+from remontada.core.statements import VIEWER_ID
 from remontada.leagues.access import (
     LeagueLock,
     build_league_visible_filter,
@@ -16,10 +17,6 @@ from remontada.leagues.access import (
 from remontada.leagues.models import League
 from remontada.matches.errors import MatchNotFoundError
 from remontada.matches.models import Match, MatchPlayer
-
-# The statements that most requests run are built once, with the viewer as a parameter: building
-# one costs more than PostgreSQL takes to run it.
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 
 # The alias keeps a subquery independent of a MatchPlayer in the enclosing query.
 _Slot = aliased(MatchPlayer, name="match_slot")
@@ -37,6 +34,17 @@ IS_MATCH_VISIBLE = or_(
 )
 
 _VISIBLE_MATCH_QUERY = select(Match).where(Match.id == bindparam("match_id"), IS_MATCH_VISIBLE)
+_LINEUP_QUERY = (
+    select(MatchPlayer)
+    .where(MatchPlayer.match_id == bindparam("match_id"))
+    .order_by(MatchPlayer.slot)
+)
+_LOCKED_MATCH_QUERY = (
+    select(Match)
+    .where(Match.id == bindparam("match_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def get_visible_match(session: Session, *, match_id: UUID, player_id: UUID) -> Match:
@@ -57,16 +65,12 @@ def lock_visible_match(session: Session, *, match_id: UUID, player_id: UUID) -> 
 
 def lock_match(session: Session, match: Match) -> None:
     """Lock the row and reload `match` from it."""
-    session.refresh(match, with_for_update={"key_share": True})
+    session.scalars(_LOCKED_MATCH_QUERY, {"match_id": match.id}).one()
 
 
 def load_lineup(session: Session, match_id: UUID) -> list[MatchPlayer]:
     """Return the match's players in slot order, those who declined included."""
-    return list(
-        session.scalars(
-            select(MatchPlayer).where(MatchPlayer.match_id == match_id).order_by(MatchPlayer.slot)
-        )
-    )
+    return list(session.scalars(_LINEUP_QUERY, {"match_id": match_id}))
 
 
 def select_slot_player_ids() -> ScalarSelect[Sequence[UUID]]:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from remontada.matches.access import select_slot_player_ids
@@ -22,6 +22,22 @@ LINEUP_LOCK_CLASS = 2
 # Each team with its games per set. It is the same for both orientations of a match.
 ResultFingerprint = frozenset[tuple[frozenset[UUID], tuple[int, ...]]]
 
+_LOCK_QUERY = select(
+    func.pg_advisory_xact_lock(MATCH_ID_LOCK_CLASS, func.hashtext(bindparam("match_id"))),
+    func.pg_advisory_xact_lock(LINEUP_LOCK_CLASS, func.hashtext(bindparam("lineup"))),
+)
+
+_CANDIDATES_QUERY = (
+    select(Match.id, Match.sets, select_slot_player_ids())
+    .join(MatchPlayer, MatchPlayer.match_id == Match.id)
+    .where(
+        MatchPlayer.player_id == bindparam("logger_id"),
+        MatchPlayer.played_at.between(bindparam("start_time"), bindparam("end_time")),
+        Match.status.in_(RESULT_STATUSES),
+        Match.logged_by_id != bindparam("logger_id"),
+    )
+)
+
 
 def lock_submission(session: Session, *, match_id: UUID, player_ids: Sequence[UUID]) -> None:
     """Serialise submissions of one id or of the same four players, before any other lock.
@@ -29,12 +45,7 @@ def lock_submission(session: Session, *, match_id: UUID, player_ids: Sequence[UU
     A row lock cannot do it: the match that a concurrent request inserts is not visible yet.
     """
     lineup = ",".join(sorted(map(str, player_ids)))
-    session.execute(
-        select(
-            func.pg_advisory_xact_lock(MATCH_ID_LOCK_CLASS, func.hashtext(str(match_id))),
-            func.pg_advisory_xact_lock(LINEUP_LOCK_CLASS, func.hashtext(lineup)),
-        )
-    )
+    session.execute(_LOCK_QUERY, {"match_id": str(match_id), "lineup": lineup})
 
 
 def _build_fingerprint(player_ids: Sequence[UUID], sets: Sequence[SetGames]) -> ResultFingerprint:
@@ -48,16 +59,12 @@ def check_not_duplicate(session: Session, result: MatchResultInput, *, logger_id
     if result.allow_duplicate:
         return
     candidates = session.execute(
-        select(Match.id, Match.sets, select_slot_player_ids())
-        .join(MatchPlayer, MatchPlayer.match_id == Match.id)
-        .where(
-            MatchPlayer.player_id == logger_id,
-            MatchPlayer.played_at.between(
-                result.played_at - DUPLICATE_WINDOW, result.played_at + DUPLICATE_WINDOW
-            ),
-            Match.status.in_(RESULT_STATUSES),
-            Match.logged_by_id != logger_id,
-        )
+        _CANDIDATES_QUERY,
+        {
+            "logger_id": logger_id,
+            "start_time": result.played_at - DUPLICATE_WINDOW,
+            "end_time": result.played_at + DUPLICATE_WINDOW,
+        },
     )
     fingerprint = _build_fingerprint(result.get_player_ids(), result.get_score())
     for match_id, sets, player_ids in candidates:

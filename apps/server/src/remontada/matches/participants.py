@@ -3,13 +3,18 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
+from remontada.core.statements import build_ids_filter
 from remontada.friendships.queries import filter_blocked_ids, filter_friend_ids
 from remontada.leagues.memberships import filter_league_mate_ids, filter_member_ids
 from remontada.matches.errors import PlayerNotEligibleError, PlayerNotMemberError
 from remontada.players.models import Player, PlayerKind
+
+_PLAYERS_OF_KIND_QUERY = select(Player.id).where(
+    build_ids_filter(Player.id, "player_ids"), Player.kind == bindparam("kind")
+)
 
 
 def check_league_players(
@@ -38,6 +43,5 @@ def check_friendly_players(
 def filter_player_ids(
     session: Session, player_ids: Collection[UUID], *, kind: PlayerKind
 ) -> set[UUID]:
-    return set(
-        session.scalars(select(Player.id).where(Player.id.in_(player_ids), Player.kind == kind))
-    )
+    parameters = {"player_ids": list(player_ids), "kind": kind}
+    return set(session.scalars(_PLAYERS_OF_KIND_QUERY, parameters))

@@ -5,10 +5,12 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from remontada.core.clock import get_current_time
 from remontada.core.errors import ApiError
+from remontada.core.statements import VIEWER_ID
 from remontada.leagues.models import League, Season, SeasonStatus
 from remontada.matches import errors
 from remontada.matches.access import load_lineup
@@ -23,6 +25,14 @@ from remontada.matches.schemas import MatchAction
 from remontada.ratings.elo import SLOT_COUNT, is_team_a_slot
 
 LATE_DISPUTE_PERIOD = timedelta(days=14)
+
+_IS_LEAGUE_ADMIN = exists().where(
+    League.id == bindparam("league_id"), League.deleted_at.is_(None), League.admin_id == VIEWER_ID
+)
+_IS_SEASON_CLOSED = exists().where(
+    Season.id == bindparam("season_id"), Season.status == SeasonStatus.CLOSED
+)
+_ACCESS_QUERY = select(_IS_LEAGUE_ADMIN, _IS_SEASON_CLOSED)
 
 
 @dataclass(frozen=True)
@@ -66,22 +76,23 @@ class MatchAccess:
 
 
 def load_match_access(session: Session, match: Match, player_id: UUID) -> MatchAccess:
-    league = session.get(League, match.league_id) if match.league_id else None
+    parameters = {
+        "league_id": match.league_id,
+        "season_id": match.season_id,
+        "viewer_id": player_id,
+    }
+    is_league_admin, is_closed = session.execute(_ACCESS_QUERY, parameters).one()
     return MatchAccess(
         match=match,
         lineup=load_lineup(session, match.id),
         player_id=player_id,
-        is_league_admin=(
-            league is not None and league.deleted_at is None and league.admin_id == player_id
-        ),
-        is_season_closed=is_season_closed(session, match),
+        is_league_admin=is_league_admin,
+        is_season_closed=is_closed,
     )
 
 
 def is_season_closed(session: Session, match: Match) -> bool:
-    if match.season_id is None:
-        return False
-    return session.get_one(Season, match.season_id).status is SeasonStatus.CLOSED
+    return session.execute(select(_IS_SEASON_CLOSED), {"season_id": match.season_id}).scalar_one()
 
 
 def find_opponent_ids(player_ids: Sequence[UUID], logger_id: UUID | None) -> list[UUID]:

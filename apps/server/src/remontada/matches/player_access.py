@@ -3,9 +3,9 @@ from uuid import UUID
 from sqlalchemy import exists, or_, select
 from sqlalchemy.orm import Session
 
+from remontada.core.statements import VIEWER_ID
 from remontada.leagues.access import build_league_visible_filter
 from remontada.leagues.models import League
-from remontada.matches.access import VIEWER_ID
 from remontada.players.errors import PlayerNotFoundError
 from remontada.players.models import Player, PlayerKind
 

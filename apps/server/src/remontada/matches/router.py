@@ -8,6 +8,7 @@ from remontada.clubs.errors import UnknownClubError
 from remontada.core.errors import declare_errors
 from remontada.core.pagination import PageQuery
 from remontada.core.rate_limits import RateLimitedError
+from remontada.core.threads import dispatch_once
 from remontada.leagues.errors import SeasonNotFoundError
 from remontada.matches import confirmation, deletion, errors, lists, options, submission
 from remontada.matches.access import get_visible_match
@@ -60,6 +61,7 @@ ANSWER_ERRORS = (
     "/matches",
     responses=declare_errors(*SUBMISSION_ERRORS, errors.ParticipantRequiredError, RateLimitedError),
 )
+@dispatch_once
 def log_match(request: LogMatchRequest, caller: Caller) -> MatchDetail:
     """Log a result, or convert a scheduled match. A resend returns the stored match."""
     with caller.begin() as context:
@@ -125,6 +127,7 @@ def delete_match(match_id: UUID, caller: Caller) -> None:
     "/matches/{match_id}/confirm",
     responses=declare_errors(*ANSWER_ERRORS, errors.MatchDisputedError),
 )
+@dispatch_once
 def confirm_match(match_id: UUID, request: ConfirmMatchRequest, caller: Caller) -> MatchDetail:
     with caller.begin() as context:
         match = confirmation.confirm_match(

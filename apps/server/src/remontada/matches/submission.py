@@ -164,7 +164,7 @@ def _store_result(
     match.dispute_reason = None
     session.add(match)
     session.flush()
-    session.execute(
+    session.connection().execute(
         insert(MatchPlayer),
         [
             {

@@ -5,16 +5,16 @@ from collections.abc import Mapping, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, select
+from sqlalchemy import and_, select
 from sqlalchemy.orm import Session
 
 from remontada.auth.dependencies import RequestContext
 from remontada.clubs.models import Club
 from remontada.clubs.summaries import build_club_summary
+from remontada.core.statements import VIEWER_ID, build_ids_filter
 from remontada.leagues.access import build_league_visible_filter, build_member_filter
 from remontada.leagues.models import League, Season, SeasonStatus
 from remontada.leagues.schemas import LeagueReference
-from remontada.matches.access import VIEWER_ID
 from remontada.matches.models import InvitationResponse, Match, MatchKind, MatchPlayer, MatchStatus
 from remontada.matches.permissions import MatchAccess, list_actions
 from remontada.matches.rating import build_rated_match, choose_scopes
@@ -33,8 +33,6 @@ from remontada.ratings.models import RatingChange
 from remontada.ratings.schemas import ScopeRating
 from remontada.ratings.scopes import RatingScope
 
-_MATCH_IDS = any_(bindparam("match_ids", type_=ARRAY(Uuid)))
-
 _VIEWER_DELTA = (
     select(RatingChange.delta)
     .where(RatingChange.match_id == Match.id, RatingChange.player_id == VIEWER_ID)
@@ -49,11 +47,13 @@ _SURROUNDINGS_QUERY = (
     .outerjoin(League, and_(League.id == Match.league_id, build_league_visible_filter(VIEWER_ID)))
     .outerjoin(Season, Season.id == Match.season_id)
     .outerjoin(Club, Club.id == Match.club_id)
-    .where(Match.id == _MATCH_IDS)
+    .where(build_ids_filter(Match.id, "match_ids"))
 )
 
 _LINEUPS_QUERY = (
-    select(MatchPlayer).where(MatchPlayer.match_id == _MATCH_IDS).order_by(MatchPlayer.slot)
+    select(MatchPlayer)
+    .where(build_ids_filter(MatchPlayer.match_id, "match_ids"))
+    .order_by(MatchPlayer.slot)
 )
 
 

@@ -10,7 +10,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from remontada.core.schemas import ApiModel
@@ -18,6 +18,8 @@ from remontada.core.schemas import ApiModel
 NOTIFY_CHANNEL = "realtime"
 # A NOTIFY payload is limited to 8,000 bytes, and each player id takes 39.
 MAX_PLAYERS_PER_MESSAGE = 150
+
+_NOTIFY_QUERY = select(func.pg_notify(NOTIFY_CHANNEL, bindparam("payload")))
 
 
 class EventType(StrEnum):
@@ -72,4 +74,4 @@ def close_sockets(session: Session, *, player_id: UUID, session_id: UUID | None 
 
 
 def _send_command(session: Session, command: DeliverEvent | CloseSockets) -> None:
-    session.execute(select(func.pg_notify(NOTIFY_CHANNEL, command.model_dump_json(by_alias=True))))
+    session.execute(_NOTIFY_QUERY, {"payload": command.model_dump_json(by_alias=True)})

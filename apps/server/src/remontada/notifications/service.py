@@ -2,10 +2,11 @@ from collections.abc import Collection, Iterable
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, insert, or_, select, update
+from sqlalchemy import bindparam, delete, func, insert, or_, select, update
 from sqlalchemy.orm import Session
 
 from remontada.core.clock import get_current_time
+from remontada.core.statements import build_ids_filter
 from remontada.notifications.events import EventType, RealtimeEvent, publish_event
 from remontada.notifications.models import Notification, NotificationKind
 from remontada.players.models import Player, PlayerKind
@@ -18,6 +19,29 @@ EMAILED_KINDS = {
     NotificationKind.MATCH_CANCELLED,
     NotificationKind.MATCH_REPLACED,
 }
+
+_SHARED_COLUMNS = [
+    Notification.kind,
+    Notification.actor_id,
+    Notification.match_id,
+    Notification.league_id,
+    Notification.created_at,
+    Notification.email_due_at,
+]
+_INSERT_STATEMENT = (
+    insert(Notification)
+    .from_select(
+        [Notification.id, Notification.recipient_id, *_SHARED_COLUMNS],
+        select(
+            func.gen_random_uuid(),
+            Player.id,
+            *(bindparam(column.key, type_=column.type) for column in _SHARED_COLUMNS),
+        ).where(build_ids_filter(Player.id, "recipient_ids"), Player.kind == PlayerKind.ACCOUNT),
+    )
+    .returning(Notification.recipient_id)
+    # The parameters are those of the SELECT, not rows for a bulk insert.
+    .execution_options(dml_strategy="orm")
+)
 
 
 def create_notifications(
@@ -35,17 +59,11 @@ def create_notifications(
     A notification that is still unread after `email_delay` is emailed. The default depends on
     `kind`.
     """
-    account_ids = session.scalars(
-        select(Player.id).where(
-            Player.id.in_(set(recipient_ids) - {actor_id}), Player.kind == PlayerKind.ACCOUNT
-        )
-    ).all()
-    if not account_ids:
-        return
     now = get_current_time()
     if email_delay is None and kind in EMAILED_KINDS:
         email_delay = UNREAD_EMAIL_DELAY
-    shared_values = {
+    parameters = {
+        "recipient_ids": list(set(recipient_ids) - {actor_id}),
         "kind": kind,
         "actor_id": actor_id,
         "match_id": match_id,
@@ -53,10 +71,7 @@ def create_notifications(
         "created_at": now,
         "email_due_at": None if email_delay is None else now + email_delay,
     }
-    session.execute(
-        insert(Notification),
-        [{"recipient_id": account_id, **shared_values} for account_id in account_ids],
-    )
+    account_ids = session.scalars(_INSERT_STATEMENT, parameters).all()
     publish_event(session, RealtimeEvent(type=EventType.NOTIFICATION_CREATED), account_ids)
 
 

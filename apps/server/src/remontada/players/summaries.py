@@ -2,11 +2,12 @@ from collections.abc import Iterable
 from typing import Protocol
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from remontada.core.localization import Locale, LocalizedText
 from remontada.core.schemas import ApiModel
+from remontada.core.statements import build_ids_filter
 from remontada.players.models import Player, PlayerKind
 
 FORMER_PLAYER_NAME = LocalizedText(en="Former player", es="Exjugador")
@@ -14,9 +15,7 @@ UNNAMED_PLAYER_NAME = LocalizedText(en="New player", es="Nuevo jugador")
 
 PLAYER_SUMMARY_COLUMNS = (Player.id, Player.kind, Player.display_name, Player.photo_key)
 
-SUMMARIES_QUERY = select(*PLAYER_SUMMARY_COLUMNS).where(
-    Player.id == any_(bindparam("player_ids", type_=ARRAY(Uuid)))
-)
+SUMMARIES_QUERY = select(*PLAYER_SUMMARY_COLUMNS).where(build_ids_filter(Player.id, "player_ids"))
 
 
 class PlayerSummary(ApiModel):

@@ -10,8 +10,8 @@ from remontada.clubs.models import Club
 from remontada.core.localization import Locale
 from remontada.core.pagination import Cursor, PageRequest
 from remontada.core.schemas import Int32
+from remontada.core.statements import VIEWER_ID
 from remontada.friendships.queries import select_friend_ids
-from remontada.matches.access import VIEWER_ID
 from remontada.players.models import Player
 from remontada.players.summaries import (
     PLAYER_SUMMARY_COLUMNS,

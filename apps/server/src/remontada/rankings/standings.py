@@ -3,12 +3,13 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select, union_all
+from sqlalchemy import Uuid, bindparam, exists, select, union_all
 from sqlalchemy.orm import Session
 
 from remontada.auth.dependencies import RequestContext
 from remontada.core.localization import Locale
 from remontada.core.pagination import PageRequest
+from remontada.core.statements import VIEWER_ID
 from remontada.leagues.access import build_league_visible_filter, get_visible_season
 from remontada.leagues.models import (
     League,
@@ -18,7 +19,6 @@ from remontada.leagues.models import (
     SeasonMember,
     SeasonStatus,
 )
-from remontada.matches.access import VIEWER_ID
 from remontada.players.models import Player, PlayerKind
 from remontada.players.summaries import (
     PLAYER_SUMMARY_COLUMNS,
@@ -56,7 +56,7 @@ class _TableRow(NamedTuple):
 
 
 _OUTCOMES = {True: MatchOutcome.WIN, False: MatchOutcome.LOSS}
-_SEASON_ID = bindparam("season_id")
+_SEASON_ID = bindparam("season_id", type_=Uuid())
 
 # An active season lists the current members. Only a closed one has SeasonMember rows.
 _ROSTER = union_all(

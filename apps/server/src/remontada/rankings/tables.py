@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, Subquery, and_, bindparam, case, func, or_
 
 from remontada.core.pagination import Cursor, PageRequest
 from remontada.core.schemas import NonNegativeInt32
-from remontada.matches.access import VIEWER_ID
+from remontada.core.statements import VIEWER_ID
 from remontada.players.models import Player
 from remontada.ratings.models import PlayerRating
 

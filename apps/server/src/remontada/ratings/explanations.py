@@ -3,15 +3,37 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import ARRAY, Text, any_, bindparam, func, select, tuple_
 from sqlalchemy.orm import Session
 
+from remontada.core.statements import build_ids_filter
 from remontada.ratings import elo
 from remontada.ratings.ledger import load_match_entries
 from remontada.ratings.models import PlayerRating, RatingChange
-from remontada.ratings.replay import RatedMatch
+from remontada.ratings.replay import OrderKey, RatedMatch
 from remontada.ratings.schemas import PlayerRatingChange, ScopeRating
 from remontada.ratings.scopes import RatingScope
+
+_ORDER_COLUMNS = (RatingChange.played_at, RatingChange.match_created_at, RatingChange.match_id)
+
+_LATER_DELTAS = (
+    select(func.coalesce(func.sum(RatingChange.delta), 0))
+    .where(
+        RatingChange.player_id == PlayerRating.player_id,
+        RatingChange.scope == PlayerRating.scope,
+        RatingChange.scope_ref == PlayerRating.scope_ref,
+        tuple_(*_ORDER_COLUMNS) > tuple_(*map(bindparam, OrderKey._fields)),
+    )
+    .scalar_subquery()
+)
+
+# No two scopes share a scope_ref, so it identifies the scope.
+_PAST_RATINGS_QUERY = select(
+    PlayerRating.player_id, PlayerRating.scope, PlayerRating.rating - _LATER_DELTAS
+).where(
+    build_ids_filter(PlayerRating.player_id, "player_ids"),
+    PlayerRating.scope_ref == any_(bindparam("scope_refs", type_=ARRAY(Text))),
+)
 
 
 def load_scope_ratings(session: Session, match_id: UUID) -> list[ScopeRating]:
@@ -36,24 +58,13 @@ def project_scope_ratings(session: Session, match: RatedMatch) -> list[ScopeRati
 
     They start from the ratings at the time of play, not from the current ones.
     """
-    later_deltas = (
-        select(func.coalesce(func.sum(RatingChange.delta), 0))
-        .where(
-            RatingChange.player_id == PlayerRating.player_id,
-            RatingChange.scope == PlayerRating.scope,
-            RatingChange.scope_ref == PlayerRating.scope_ref,
-            tuple_(RatingChange.played_at, RatingChange.match_created_at, RatingChange.match_id)
-            > match.order_key,
-        )
-        .scalar_subquery()
-    )
     rows = session.execute(
-        select(
-            PlayerRating.player_id, PlayerRating.scope, PlayerRating.rating - later_deltas
-        ).where(
-            PlayerRating.player_id.in_(match.player_ids),
-            tuple_(PlayerRating.scope, PlayerRating.scope_ref).in_(match.scope_keys),
-        )
+        _PAST_RATINGS_QUERY,
+        {
+            **match.order_key._asdict(),
+            "player_ids": list(match.player_ids),
+            "scope_refs": [key.scope_ref for key in match.scope_keys],
+        },
     )
     ratings = {(player_id, scope): rating for player_id, scope, rating in rows}
     return [

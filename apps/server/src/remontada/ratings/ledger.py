@@ -4,7 +4,7 @@ from collections.abc import Collection, Iterator, Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import TextClause, text
 from sqlalchemy.orm import Session
 
 from remontada.ratings.bulk import encode_rows
@@ -27,19 +27,24 @@ _SELECT_ENTRIES = """
     ) AS slots
 """
 
-_LOAD_MATCH_ENTRIES = """
+
+def _build_entries_query(selection: str) -> TextClause:
+    return text(selection + _SELECT_ENTRIES)
+
+
+_LOAD_MATCH_ENTRIES = _build_entries_query("""
     WITH selected AS (
         SELECT match_id, scope FROM rating_change WHERE match_id = ANY(:match_ids) AND slot = 0
     )
-"""
+""")
 
-_LOAD_PLAYER_ENTRIES = """
+_LOAD_PLAYER_ENTRIES = _build_entries_query("""
     WITH selected AS (
         SELECT match_id, scope FROM rating_change WHERE player_id = :player_id AND scope <> 'season'
     )
-"""
+""")
 
-_LOAD_LATER_ENTRIES = """
+_LOAD_LATER_ENTRIES = _build_entries_query("""
     WITH selected AS (
         SELECT DISTINCT later.match_id, later.scope
         FROM json_populate_recordset(NULL::rating_change, :rows) AS requested
@@ -48,20 +53,20 @@ _LOAD_LATER_ENTRIES = """
              = (requested.player_id, requested.scope, requested.scope_ref)
          AND later.played_at >= :start_time
     )
-"""
+""")
 
-_DELETE_ENTRIES = """
+_DELETE_ENTRIES = text("""
     DELETE FROM rating_change AS stored
     USING json_populate_recordset(NULL::rating_change, :rows) AS removed
     WHERE (stored.match_id, stored.scope) = (removed.match_id, removed.scope)
-"""
+""")
 
-_INSERT_ENTRIES = """
+_INSERT_ENTRIES = text("""
     INSERT INTO rating_change SELECT * FROM json_populate_recordset(NULL::rating_change, :rows)
-"""
+""")
 
 # A replay never changes who won, so deltas of equal size are equal.
-_UPDATE_ENTRIES = """
+_UPDATE_ENTRIES = text("""
     UPDATE rating_change AS stored
     SET rating_before = changed.ratings[stored.slot + 1],
         delta = CASE WHEN stored.slot < 2 THEN changed.delta ELSE -changed.delta END
@@ -69,7 +74,7 @@ _UPDATE_ENTRIES = """
     WHERE (stored.match_id, stored.scope) = (changed.match_id, changed.scope)
       AND (stored.rating_before <> changed.ratings[stored.slot + 1]
            OR abs(stored.delta) <> abs(changed.delta))
-"""
+""")
 
 
 def load_match_entries(session: Session, match_ids: Collection[UUID]) -> list[LedgerEntry]:
@@ -110,18 +115,18 @@ def write_entries(session: Session, entries: Sequence[LedgerEntry]) -> None:
         if entry.state is EntryState.STORED
     ]
     if removed_rows:
-        session.execute(text(_DELETE_ENTRIES), {"rows": encode_rows(removed_rows)})
+        session.execute(_DELETE_ENTRIES, {"rows": encode_rows(removed_rows)})
     if added_rows:
-        session.execute(text(_INSERT_ENTRIES), {"rows": encode_rows(added_rows)})
+        session.execute(_INSERT_ENTRIES, {"rows": encode_rows(added_rows)})
     if changed_rows:
-        session.execute(text(_UPDATE_ENTRIES), {"rows": encode_rows(changed_rows)})
+        session.execute(_UPDATE_ENTRIES, {"rows": encode_rows(changed_rows)})
 
 
 def _load_entries(
-    session: Session, selection: str, parameters: Mapping[str, object]
+    session: Session, query: TextClause, parameters: Mapping[str, object]
 ) -> list[LedgerEntry]:
     entries = []
-    for row in session.execute(text(selection + _SELECT_ENTRIES), parameters):
+    for row in session.execute(query, parameters):
         played_at, created_at, match_id, scope_name, scope_ref = row[:5]
         is_team_a_winner, game_difference, team_a_delta, player_ids, ratings = row[5:]
         scope = RatingScope(scope_name)

@@ -73,7 +73,7 @@ class LedgerEntry:
         return self.order_key.match_id, self.rating_keys[0].scope
 
 
-@dataclass(slots=True)
+@dataclass
 class RatingTotals:
     rating: int = 0
     played: int = 0

@@ -2,7 +2,6 @@
 
 from collections import Counter
 from collections.abc import Collection, Mapping
-from dataclasses import asdict
 from uuid import UUID
 
 from sqlalchemy import text, update
@@ -18,16 +17,16 @@ from remontada.ratings.scopes import RatingScope
 _BucketChanges = Counter[tuple[str, str, int]]
 
 # A subquery, not a join: the planner assumes 100 requested rows, and would scan the table.
-_LOAD_RATINGS = """
+_LOAD_RATINGS = text("""
     SELECT player_id::text, scope, scope_ref, (
         SELECT rating FROM player_rating
         WHERE (player_id, scope, scope_ref)
             = (requested.player_id, requested.scope, requested.scope_ref)
     )
     FROM json_populate_recordset(NULL::player_rating, :rows) AS requested
-"""
+""")
 
-_ADD_INCREMENTS = """
+_ADD_INCREMENTS = text("""
     INSERT INTO player_rating AS stored
         (player_id, scope, scope_ref, rating, played, won, game_difference, recent_form, is_listed)
     SELECT player.id, added.scope, added.scope_ref, :initial_rating + added.rating,
@@ -48,28 +47,26 @@ _ADD_INCREMENTS = """
         game_difference = stored.game_difference + excluded.game_difference,
         recent_form = excluded.recent_form
     RETURNING player_id::text, scope, scope_ref, rating, played, is_listed
-"""
+""")
 
-_DELETE_RATINGS = """
+_DELETE_RATINGS = text("""
     DELETE FROM player_rating AS stored
     USING json_populate_recordset(NULL::player_rating, :rows) AS removed
     WHERE (stored.player_id, stored.scope, stored.scope_ref)
         = (removed.player_id, removed.scope, removed.scope_ref)
-"""
+""")
 
-_ADD_BUCKET_CHANGES = """
+_ADD_BUCKET_CHANGES = text("""
     INSERT INTO rating_bucket AS stored
     SELECT * FROM json_populate_recordset(NULL::rating_bucket, :rows)
     ON CONFLICT (scope, scope_ref, rating) DO UPDATE
     SET player_count = stored.player_count + excluded.player_count
-"""
+""")
 
 
 def load_stored_ratings(session: Session, keys: Collection[RatingKey]) -> dict[RatingKey, int]:
     """Return the ratings of those `keys` that have a row."""
-    rows = session.execute(
-        text(_LOAD_RATINGS), {"rows": encode_rows(key._asdict() for key in keys)}
-    )
+    rows = session.execute(_LOAD_RATINGS, {"rows": encode_rows(key._asdict() for key in keys)})
     return {
         RatingKey(player_id, RatingScope(scope), scope_ref): rating
         for player_id, scope, scope_ref, rating in rows
@@ -80,9 +77,9 @@ def load_stored_ratings(session: Session, keys: Collection[RatingKey]) -> dict[R
 def add_increments(session: Session, increments: Mapping[RatingKey, RatingTotals]) -> None:
     """Add `increments` to the stored totals. Call it after the ledger write: it reads the form."""
     rows = session.execute(
-        text(_ADD_INCREMENTS),
+        _ADD_INCREMENTS,
         {
-            "rows": encode_rows(key._asdict() | asdict(added) for key, added in increments.items()),
+            "rows": encode_rows(key._asdict() | vars(added) for key, added in increments.items()),
             "initial_rating": INITIAL_RATING,
             "recent_form_length": RECENT_FORM_LENGTH,
         },
@@ -98,7 +95,7 @@ def add_increments(session: Session, increments: Mapping[RatingKey, RatingTotals
         if is_listed and played - increments[key].played > 0:
             bucket_changes[scope, scope_ref, rating - increments[key].rating] -= 1
     if unplayed_rows:
-        session.execute(text(_DELETE_RATINGS), {"rows": encode_rows(unplayed_rows)})
+        session.execute(_DELETE_RATINGS, {"rows": encode_rows(unplayed_rows)})
     _add_bucket_changes(session, bucket_changes)
 
 
@@ -122,4 +119,4 @@ def _add_bucket_changes(session: Session, bucket_changes: _BucketChanges) -> Non
         if count_change
     ]
     if rows:
-        session.execute(text(_ADD_BUCKET_CHANGES), {"rows": encode_rows(rows)})
+        session.execute(_ADD_BUCKET_CHANGES, {"rows": encode_rows(rows)})

@@ -4,11 +4,11 @@ from sqlalchemy import Uuid, bindparam, case, cast, select
 
 from remontada.auth.dependencies import RequestContext
 from remontada.clubs.summaries import load_club_summary
+from remontada.core.statements import VIEWER_ID
 from remontada.friendships.queries import get_relationship
 from remontada.leagues.access import build_league_visible_filter
 from remontada.leagues.models import League, Season
 from remontada.leagues.schemas import LeagueReference
-from remontada.matches.access import VIEWER_ID
 from remontada.matches.player_access import get_visible_player
 from remontada.players.summaries import build_player_summary
 from remontada.ratings.models import PlayerRating
