@@ -4,6 +4,7 @@ from starlette.middleware.cors import CORSMiddleware
 from structlog.dev import ConsoleRenderer
 
 from remontada.application import create_application
+from remontada.core.interpreter import tune_interpreter
 from remontada.core.logging import configure_logging
 from remontada_dev.gateways import create_fake_gateways
 from remontada_dev.settings import DevelopmentSettings
@@ -19,3 +20,4 @@ application = CORSMiddleware(
     allow_headers=["*"],
     expose_headers=["Content-Disposition", "Retry-After"],
 )
+tune_interpreter()

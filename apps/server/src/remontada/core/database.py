@@ -4,8 +4,10 @@ from importlib import import_module
 from pathlib import Path
 from typing import ClassVar
 
-from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Text, create_engine, make_url
+from psycopg import Connection
+from sqlalchemy import URL, DateTime, Engine, Enum, MetaData, Text, create_engine, event, make_url
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from remontada.core.settings import Settings
 
@@ -13,6 +15,8 @@ SessionFactory = sessionmaker[Session]
 
 CONNECT_TIMEOUT_SECONDS = 3
 UNRESPONSIVE_HOST_TIMEOUT_SECONDS = 10
+# The API has more statements than psycopg's default of 100, and an evicted one is planned again.
+MAX_PREPARED_STATEMENTS = 500
 
 SERVER_OPTIONS = {
     "timezone": "UTC",
@@ -55,7 +59,7 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def create_database_engine(settings: Settings) -> Engine:
-    return create_engine(
+    engine = create_engine(
         parse_database_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
@@ -70,6 +74,12 @@ def create_database_engine(settings: Settings) -> Engine:
             "options": " ".join(f"-c {name}={value}" for name, value in SERVER_OPTIONS.items()),
         },
     )
+    event.listen(engine, "connect", _raise_prepared_limit)
+    return engine
+
+
+def _raise_prepared_limit(connection: Connection, _record: ConnectionPoolEntry) -> None:
+    connection.prepared_max = MAX_PREPARED_STATEMENTS
 
 
 def import_models() -> None:
