@@ -48,7 +48,7 @@ function ClaimPrompt({ leagueId }: { leagueId: string }): ReactElement | null {
           flex={1}
           size="small"
           label={t("guests.prompt.action")}
-          onPress={() => router.push(`/leagues/${leagueId}/guests`)}
+          onPress={() => router.navigate(`/leagues/${leagueId}/guests`)}
         />
       </XStack>
     </Card>
@@ -73,7 +73,7 @@ function ClaimReviewBanner({ leagueId }: { leagueId: string }): ReactElement | n
       })}
       action={{
         label: t("guests.review.action"),
-        onPress: () => router.push(`/leagues/${leagueId}/guests`),
+        onPress: () => router.navigate(`/leagues/${leagueId}/guests`),
       }}
     />
   );

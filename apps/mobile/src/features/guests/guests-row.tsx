@@ -17,7 +17,7 @@ export function GuestsRow({ league }: { league: LeagueDetail }): ReactElement {
       title={t("guests.title")}
       subtitle={t(isViewerAdmin(league) ? "guests.rowHint.admin" : "guests.rowHint.member")}
       hasChevron
-      onPress={() => router.push(`/leagues/${league.id}/guests`)}
+      onPress={() => router.navigate(`/leagues/${league.id}/guests`)}
     />
   );
 }

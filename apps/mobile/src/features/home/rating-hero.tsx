@@ -131,7 +131,7 @@ export function RatingHero({ home, rankGain, updatedAt }: RatingHeroProps): Reac
         variant="accent"
         icon={Plus}
         label={t("matches.logMatch")}
-        onPress={() => router.push("/matches/log")}
+        onPress={() => router.navigate("/matches/log")}
       />
     </HeroCard>
   );

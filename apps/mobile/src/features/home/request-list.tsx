@@ -32,7 +32,7 @@ export function RequestList({ home }: { home: Home }): ReactElement | null {
           titleLineCount={2}
           subtitle={league.name}
           hasChevron
-          onPress={() => router.push(`/leagues/${league.id}?tab=members`)}
+          onPress={() => router.navigate(`/leagues/${league.id}?tab=members`)}
         />
       ))}
     </ListGroup>

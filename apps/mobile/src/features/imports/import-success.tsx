@@ -41,7 +41,7 @@ export function ImportSuccess({ leagueId, summary, onRestart }: ImportSuccessPro
           <Button
             variant="soft"
             label={t("leagues.members.invite")}
-            onPress={() => router.push(`/leagues/${leagueId}/invite`)}
+            onPress={() => router.navigate(`/leagues/${leagueId}/invite`)}
           />
         </EmptyState>
       </ScreenScroll>

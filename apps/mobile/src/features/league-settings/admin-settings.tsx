@@ -42,7 +42,7 @@ export function AdminSettings({ league }: { league: LeagueDetail }): ReactElemen
           title={t("leagues.members.invite")}
           value={inviteCode === null ? undefined : formatInviteCode(inviteCode)}
           hasChevron
-          onPress={() => router.push(`/leagues/${league.id}/invite`)}
+          onPress={() => router.navigate(`/leagues/${league.id}/invite`)}
         />
         <ListRow
           icon={Users}
@@ -66,7 +66,7 @@ export function AdminSettings({ league }: { league: LeagueDetail }): ReactElemen
           title={t("imports.title")}
           subtitle={t("imports.rowHint")}
           hasChevron
-          onPress={() => router.push(`/leagues/${league.id}/import`)}
+          onPress={() => router.navigate(`/leagues/${league.id}/import`)}
         />
         <ExportSeasonRow league={league} />
       </ListGroup>

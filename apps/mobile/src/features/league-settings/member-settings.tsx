@@ -38,7 +38,7 @@ export function MemberSettings({ league }: { league: LeagueDetail }): ReactEleme
           title={t("leagues.role.admin")}
           value={league.admin.displayName}
           hasChevron
-          onPress={() => router.push(`/players/${league.admin.id}`)}
+          onPress={() => router.navigate(`/players/${league.admin.id}`)}
         />
       </ListGroup>
       <ListGroup>

@@ -41,7 +41,7 @@ function PublicLeagueRow({ league }: { league: LeagueSummary }): ReactElement {
         )
       }
       hasChevron={viewerRole === "none"}
-      onPress={() => router.push(`/leagues/${league.id}`)}
+      onPress={() => router.navigate(`/leagues/${league.id}`)}
     />
   );
 }
@@ -83,7 +83,7 @@ export function LeagueBrowserScreen(): ReactElement {
             <Button
               variant="soft"
               label={t("leagues.list.create")}
-              onPress={() => router.push("/leagues/create")}
+              onPress={() => router.navigate("/leagues/create")}
             />
           </EmptyState>
         }

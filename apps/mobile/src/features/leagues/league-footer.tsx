@@ -31,7 +31,7 @@ export function LeagueFooter({ league, tab }: LeagueFooterProps): ReactElement {
       <Button
         icon={CalendarPlus}
         label={t("leagues.scheduleMatch")}
-        onPress={() => router.push(`/matches/schedule?leagueId=${league.id}`)}
+        onPress={() => router.navigate(`/matches/schedule?leagueId=${league.id}`)}
       />
     );
   }
@@ -40,7 +40,7 @@ export function LeagueFooter({ league, tab }: LeagueFooterProps): ReactElement {
       <Button
         icon={Plus}
         label={t("leagues.logMatch")}
-        onPress={() => router.push(`/matches/log?leagueId=${league.id}`)}
+        onPress={() => router.navigate(`/matches/log?leagueId=${league.id}`)}
       />
     );
   }

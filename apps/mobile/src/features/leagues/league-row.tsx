@@ -33,7 +33,7 @@ export function LeagueRow({ league }: { league: LeagueSummary }): ReactElement {
       }
       trailing={viewerRank !== null && <Text variant="number">{`#${viewerRank}`}</Text>}
       hasChevron
-      onPress={() => router.push(`/leagues/${league.id}`)}
+      onPress={() => router.navigate(`/leagues/${league.id}`)}
     />
   );
 }

@@ -51,7 +51,7 @@ function LeagueContent({
             variant="plain"
             icon={Settings}
             label={t("leagueSettings.title")}
-            onPress={() => router.push(`/leagues/${league.id}/settings`)}
+            onPress={() => router.navigate(`/leagues/${league.id}/settings`)}
           />
         ) : (
           <ReportButton subject={{ type: "league", id: league.id, name: league.name }} />

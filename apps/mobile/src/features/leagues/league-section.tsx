@@ -32,14 +32,20 @@ function NoLeagues(): ReactElement {
   return (
     <YStack>
       <EmptyState title={t("leagues.list.emptyTitle")} message={t("leagues.list.emptyMessage")}>
-        <Button label={t("leagues.list.create")} onPress={() => router.push("/leagues/create")} />
+        <Button
+          label={t("leagues.list.create")}
+          onPress={() => router.navigate("/leagues/create")}
+        />
         <Button
           variant="soft"
           label={t("leagues.list.join")}
-          onPress={() => router.push("/leagues/join")}
+          onPress={() => router.navigate("/leagues/join")}
         />
       </EmptyState>
-      <TextLink label={t("leagues.list.browse")} onPress={() => router.push("/leagues/browse")} />
+      <TextLink
+        label={t("leagues.list.browse")}
+        onPress={() => router.navigate("/leagues/browse")}
+      />
     </YStack>
   );
 }
@@ -84,7 +90,7 @@ export function LeagueSection({ leagues }: { leagues: readonly LeagueSummary[] }
               hasChevron
               onPress={() => {
                 setIsAdding(false);
-                router.push(`/leagues/${name}`);
+                router.navigate(`/leagues/${name}`);
               }}
             />
           ))}

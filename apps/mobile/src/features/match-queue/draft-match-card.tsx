@@ -38,7 +38,7 @@ export function DraftMatchCard({
           size="small"
           variant="soft"
           label={t("logMatch.duplicate.open")}
-          onPress={() => router.push(`/matches/${refusal.duplicateMatchId}`)}
+          onPress={() => router.navigate(`/matches/${refusal.duplicateMatchId}`)}
         />
       )}
       <XStack gap={8}>
@@ -53,7 +53,9 @@ export function DraftMatchCard({
           flex={1}
           size="small"
           label={t("common.edit")}
-          onPress={() => router.push({ pathname: "/matches/log", params: { draftId: result.id } })}
+          onPress={() =>
+            router.navigate({ pathname: "/matches/log", params: { draftId: result.id } })
+          }
         />
       </XStack>
       <ConfirmDialog

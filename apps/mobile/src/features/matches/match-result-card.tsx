@@ -32,7 +32,7 @@ export function MatchResultCard({ match }: { match: MatchView }): ReactElement {
             variant="soft"
             label={t("matches.actions.resubmit")}
             onPress={() =>
-              router.push({ pathname: "/matches/log", params: { editMatchId: match.id } })
+              router.navigate({ pathname: "/matches/log", params: { editMatchId: match.id } })
             }
           />
         </YStack>

@@ -86,7 +86,10 @@ export function MatchResultDetail({
             icon={Repeat}
             label={t("schedule.actions.repeat")}
             onPress={() =>
-              router.push({ pathname: "/matches/schedule", params: { repeatMatchId: match.id } })
+              router.navigate({
+                pathname: "/matches/schedule",
+                params: { repeatMatchId: match.id },
+              })
             }
           />
         )}

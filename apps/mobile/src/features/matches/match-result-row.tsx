@@ -28,7 +28,7 @@ export function MatchResultRow({ match }: { match: MatchView }): ReactElement {
     match.playedAt === null ? contextName : `${formatDay(match.playedAt)} · ${contextName}`;
 
   return (
-    <Touchable onPress={() => router.push(`/matches/${match.id}`)}>
+    <Touchable onPress={() => router.navigate(`/matches/${match.id}`)}>
       <YStack paddingHorizontal={16} paddingVertical={14} gap={8}>
         {match.status === "confirmed" ? (
           <XStack gap={10} alignItems="center">

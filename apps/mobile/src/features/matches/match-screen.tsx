@@ -98,7 +98,9 @@ export function MatchScreen(): ReactElement {
       <Button
         variant={isDisputed ? "primary" : "soft"}
         label={t(isDisputed ? "matches.actions.resubmit" : "matches.actions.edit")}
-        onPress={() => router.push({ pathname: "/matches/log", params: { editMatchId: matchId } })}
+        onPress={() =>
+          router.navigate({ pathname: "/matches/log", params: { editMatchId: matchId } })
+        }
       />
     );
   }

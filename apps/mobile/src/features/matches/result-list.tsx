@@ -80,7 +80,7 @@ function OwnResults({ header, empty }: ListContentProps): ReactElement {
       <Button
         icon={Plus}
         label={t("matches.logMatch")}
-        onPress={() => router.push("/matches/log")}
+        onPress={() => router.navigate("/matches/log")}
       />
     </EmptyState>
   );

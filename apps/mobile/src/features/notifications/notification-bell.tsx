@@ -17,7 +17,7 @@ export function NotificationBell({ unreadCount }: { unreadCount: number }): Reac
           : t("notifications.title")
       }
       badgeCount={unreadCount}
-      onPress={() => router.push("/notifications")}
+      onPress={() => router.navigate("/notifications")}
     />
   );
 }

@@ -33,7 +33,7 @@ export function NotificationsScreen(): ReactElement {
             <Button
               variant="soft"
               label={t("notifications.emptyAction")}
-              onPress={() => router.push("/matches/schedule")}
+              onPress={() => router.navigate("/matches/schedule")}
             />
           </EmptyState>
         }

@@ -29,13 +29,13 @@ export function OwnProfileScreen(): ReactElement {
             <IconButton
               icon={Pencil}
               label={t("players.editProfile")}
-              onPress={() => router.push("/profile/edit")}
+              onPress={() => router.navigate("/profile/edit")}
             />
           )}
           <IconButton
             icon={Settings}
             label={t("settings.title")}
-            onPress={() => router.push("/settings")}
+            onPress={() => router.navigate("/settings")}
           />
         </>
       }

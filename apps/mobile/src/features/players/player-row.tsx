@@ -15,7 +15,7 @@ export function PlayerRow({ player, ...rowProps }: PlayerRowProps): ReactElement
     <ListRow
       leading={<Avatar person={player} size={38} />}
       title={player.displayName}
-      onPress={() => router.push(`/players/${player.id}`)}
+      onPress={() => router.navigate(`/players/${player.id}`)}
       {...rowProps}
     />
   );

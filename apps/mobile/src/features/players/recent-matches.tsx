@@ -34,7 +34,7 @@ export function RecentMatches({ query, playerId, seasonId }: RecentMatchesProps)
   const seeAll = {
     label: t("players.seeAll"),
     onPress: () =>
-      router.push({ pathname: "/players/[playerId]/matches", params: { playerId, seasonId } }),
+      router.navigate({ pathname: "/players/[playerId]/matches", params: { playerId, seasonId } }),
   };
 
   return (
@@ -69,7 +69,7 @@ export function RecentMatches({ query, playerId, seasonId }: RecentMatchesProps)
                 <Button
                   icon={Plus}
                   label={t("matches.logMatch")}
-                  onPress={() => router.push("/matches/log")}
+                  onPress={() => router.navigate("/matches/log")}
                 />
               )}
             </EmptyState>

@@ -83,7 +83,7 @@ function HistoryContent({
             size="small"
             variant="soft"
             label={t("rankings.history.viewMatch")}
-            onPress={() => router.push(`/matches/${selectedPoint.matchId}`)}
+            onPress={() => router.navigate(`/matches/${selectedPoint.matchId}`)}
           />
         )}
       </XStack>

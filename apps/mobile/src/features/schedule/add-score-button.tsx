@@ -20,7 +20,7 @@ export function AddScoreButton({ matchId, ...buttonProps }: AddScoreButtonProps)
           : "schedule.actions.addScoreLong",
       )}
       onPress={() =>
-        router.push({ pathname: "/matches/log", params: { scheduledMatchId: matchId } })
+        router.navigate({ pathname: "/matches/log", params: { scheduledMatchId: matchId } })
       }
     />
   );

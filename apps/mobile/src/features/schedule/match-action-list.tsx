@@ -46,7 +46,7 @@ export function MatchActionList({ match, isUpcoming }: MatchActionListProps): Re
             title={t("schedule.actions.edit")}
             hasChevron
             onPress={() =>
-              router.push({ pathname: "/matches/schedule", params: { editMatchId: match.id } })
+              router.navigate({ pathname: "/matches/schedule", params: { editMatchId: match.id } })
             }
           />
         )}
@@ -56,7 +56,10 @@ export function MatchActionList({ match, isUpcoming }: MatchActionListProps): Re
             title={t("schedule.actions.repeat")}
             hasChevron
             onPress={() =>
-              router.push({ pathname: "/matches/schedule", params: { repeatMatchId: match.id } })
+              router.navigate({
+                pathname: "/matches/schedule",
+                params: { repeatMatchId: match.id },
+              })
             }
           />
         )}

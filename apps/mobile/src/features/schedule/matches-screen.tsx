@@ -23,13 +23,13 @@ export function MatchesScreen(): ReactElement {
     <IconButton
       icon={Plus}
       label={t("matches.logMatch")}
-      onPress={() => router.push("/matches/log")}
+      onPress={() => router.navigate("/matches/log")}
     />
   ) : (
     <IconButton
       icon={CalendarPlus}
       label={t("schedule.scheduleMatch")}
-      onPress={() => router.push("/matches/schedule")}
+      onPress={() => router.navigate("/matches/schedule")}
     />
   );
 

@@ -22,7 +22,7 @@ export function NextMatchCard({ match }: { match: MatchView }): ReactElement | n
   const venue = match.club?.name ?? match.league?.name ?? t("common.friendly");
 
   return (
-    <Touchable onPress={() => router.push(`/matches/${match.id}`)}>
+    <Touchable onPress={() => router.navigate(`/matches/${match.id}`)}>
       <Card paddingVertical={14}>
         <MatchSummaryLine
           scheduledAt={match.scheduledAt}

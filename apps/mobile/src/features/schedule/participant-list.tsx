@@ -40,7 +40,7 @@ export function ParticipantList({ match }: { match: ScheduledMatch }): ReactElem
         trailing={
           <Pill tone={RESPONSE_TONES[response]} label={t(`schedule.responses.${response}`)} />
         }
-        onPress={() => router.push(`/players/${player.id}`)}
+        onPress={() => router.navigate(`/players/${player.id}`)}
       />
     );
   }

@@ -39,7 +39,7 @@ export function ScheduleList({ leagueId, header }: ScheduleListProps): ReactElem
           <Button
             icon={CalendarPlus}
             label={t("schedule.list.emptyAction")}
-            onPress={() => router.push({ pathname: "/matches/schedule", params: { leagueId } })}
+            onPress={() => router.navigate({ pathname: "/matches/schedule", params: { leagueId } })}
           />
         </EmptyState>
       }

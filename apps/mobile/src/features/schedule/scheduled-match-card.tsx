@@ -38,7 +38,7 @@ export function ScheduledMatchCard({ match }: { match: MatchView }): ReactElemen
     match.league?.name ?? t("common.friendly"),
     isInvited && t("schedule.invitedBy", { name: getShortName(schedule.organiser) }),
   ];
-  const openMatch = (): void => router.push(`/matches/${match.id}`);
+  const openMatch = (): void => router.navigate(`/matches/${match.id}`);
   const summary = {
     scheduledAt,
     title: title.filter(Boolean).join(" · "),

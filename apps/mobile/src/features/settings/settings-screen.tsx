@@ -84,7 +84,7 @@ export function SettingsScreen(): ReactElement {
             icon={Ban}
             title={t("settings.blocked.title")}
             hasChevron
-            onPress={() => router.push("/settings/blocked")}
+            onPress={() => router.navigate("/settings/blocked")}
           />
           <ExportDataRow />
         </ListGroup>
@@ -111,7 +111,7 @@ export function SettingsScreen(): ReactElement {
             title={t("settings.deletion.action")}
             isDestructive
             hasChevron
-            onPress={() => router.push("/settings/delete-account")}
+            onPress={() => router.navigate("/settings/delete-account")}
           />
         </ListGroup>
 

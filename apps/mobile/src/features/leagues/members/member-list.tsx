@@ -29,7 +29,7 @@ export function MemberList({ league }: { league: LeagueDetail }): ReactElement {
 
   function openActions(selectedPlayer: PlayerSummary): void {
     if (selectedPlayer.kind === "guest") {
-      router.push(`/leagues/${league.id}/guests`);
+      router.navigate(`/leagues/${league.id}/guests`);
       return;
     }
     setPlayer(selectedPlayer);
@@ -51,7 +51,7 @@ export function MemberList({ league }: { league: LeagueDetail }): ReactElement {
                 isAdmin
                   ? {
                       label: t("leagues.members.invite"),
-                      onPress: () => router.push(`/leagues/${league.id}/invite`),
+                      onPress: () => router.navigate(`/leagues/${league.id}/invite`),
                     }
                   : undefined
               }

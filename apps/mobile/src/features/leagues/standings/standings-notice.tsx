@@ -29,7 +29,7 @@ export function StandingsNotice({ league, season }: StandingsNoticeProps): React
         message={t("seasons.closedMessage")}
         action={{
           label: t("seasons.viewSummary"),
-          onPress: () => router.push(`/leagues/${league.id}/seasons/${season.id}`),
+          onPress: () => router.navigate(`/leagues/${league.id}/seasons/${season.id}`),
         }}
       />
     );
@@ -42,7 +42,7 @@ export function StandingsNotice({ league, season }: StandingsNoticeProps): React
         message={t("leagues.standings.inviteMessage", { count: missingPlayerCount })}
         action={{
           label: t("leagues.standings.inviteAction"),
-          onPress: () => router.push(`/leagues/${league.id}/invite`),
+          onPress: () => router.navigate(`/leagues/${league.id}/invite`),
         }}
       />
     );
