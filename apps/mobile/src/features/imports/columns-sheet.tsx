@@ -52,6 +52,7 @@ export function ColumnsSheet({
   preview: { columns, columnError },
   options,
   isPreviewing,
+  failureMessage,
   onChange,
   ...sheetProps
 }: ImportEditorProps & SheetControlProps): ReactElement {
@@ -91,6 +92,7 @@ export function ColumnsSheet({
       {...sheetProps}
       title={t("imports.columns.title")}
       isUpdating={isPreviewing}
+      failureMessage={failureMessage}
       header={
         columnError ? (
           <Banner message={columnError} />

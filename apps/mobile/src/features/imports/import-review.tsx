@@ -58,6 +58,7 @@ export function ImportReview({ league, flow, draft, preview }: ImportReviewProps
     preview,
     options: draft.options,
     isPreviewing: flow.isPreviewing,
+    failureMessage: flow.previewFailure?.message,
     onChange: flow.changeOptions,
   };
 

@@ -1,4 +1,4 @@
-import { Button, ListGroupItem, Sheet, type SheetProps, YStack } from "@remontada/ui";
+import { Banner, Button, ListGroupItem, Sheet, type SheetProps, YStack } from "@remontada/ui";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
@@ -15,6 +15,7 @@ interface ListSheetProps<Item> extends SheetControlProps {
   empty?: ReactElement;
   /** Whether an edit is waiting for its preview. */
   isUpdating?: boolean;
+  failureMessage?: string;
   /** Overlays that open on top of this sheet. */
   children?: ReactNode;
 }
@@ -27,6 +28,7 @@ export function ListSheet<Item>({
   header,
   empty,
   isUpdating = false,
+  failureMessage,
   children,
   ...sheetProps
 }: ListSheetProps<Item>): ReactElement {
@@ -37,12 +39,15 @@ export function ListSheet<Item>({
       {...sheetProps}
       layout="list"
       footer={
-        <Button
-          variant="soft"
-          label={t("common.done")}
-          isLoading={isUpdating}
-          onPress={sheetProps.onClose}
-        />
+        <>
+          {failureMessage ? <Banner tone="danger" message={failureMessage} /> : null}
+          <Button
+            variant="soft"
+            label={t("common.done")}
+            isLoading={isUpdating}
+            onPress={sheetProps.onClose}
+          />
+        </>
       }
     >
       <FlatList

@@ -63,6 +63,7 @@ export function NamesSheet({
   preview,
   options,
   isPreviewing,
+  failureMessage,
   onChange,
   ...sheetProps
 }: ImportEditorProps & SheetControlProps): ReactElement {
@@ -81,6 +82,7 @@ export function NamesSheet({
       {...sheetProps}
       title={t("imports.names.title")}
       isUpdating={isPreviewing}
+      failureMessage={failureMessage}
       header={
         <>
           <Note message={t("imports.names.hint")} />

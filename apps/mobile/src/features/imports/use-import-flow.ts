@@ -28,6 +28,8 @@ export interface ImportEditorProps {
   preview: ImportPreview;
   options: ImportOptions;
   isPreviewing: boolean;
+  /** Why the last edit has no preview. */
+  failureMessage: string | undefined;
   onChange: (options: ImportOptions) => void;
 }
 
