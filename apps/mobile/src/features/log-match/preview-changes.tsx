@@ -41,7 +41,8 @@ export function PreviewChanges({ players, rating }: PreviewChangesProps): ReactE
       >
         <ListRow
           title={isNarrow ? getShortName(player) : player.displayName}
-          leading={<Avatar person={player} />}
+          titleLineCount={1}
+          leading={!isNarrow && <Avatar person={player} />}
           trailing={
             <XStack gap={10} alignItems="center">
               <Text variant="label" fontFamily="$body" color="$muted" isTabular>

@@ -17,6 +17,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList } from "react-native";
 
+import { normalizeSearchText } from "../../format/search-text";
 import { useViewerId } from "../../stores/session";
 import { listContextPlayers } from "./context-players";
 import { MissingPlayersState } from "./missing-players-state";
@@ -39,14 +40,6 @@ interface PlayerPickerSheetProps extends PlayerListProps {
   title: string;
   /** Shown above the search field. */
   header?: ReactNode;
-}
-
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase()
-    .trim();
 }
 
 function PlayerRow({

@@ -42,8 +42,7 @@ export function RatingChangesTable({ match }: { match: MatchDetail }): ReactElem
       <Touchable
         key={player.id}
 
-        disabled={player.kind !== "account"}
-        onPress={() => router.push(`/players/${player.id}`)}
+        onPress={() => router.navigate(`/players/${player.id}`)}
       >
         <SpokenSummary label={`${player.displayName}: ${spokenCells.join(", ")}`}>
           <XStack minHeight={50} paddingLeft={14} paddingRight={8} alignItems="center">
