@@ -37,7 +37,7 @@ export function FriendRow({ player, actions }: FriendRowProps): ReactElement {
           </Text>
           {categoryRatings.length > 0 && (
             <Text variant="caption" fontFamily="$semibold" fontSize={11} color="$muted">
-              {categoryRatings.join(" · ")}
+              {categoryRatings.join("\u00a0· ")}
             </Text>
           )}
         </>

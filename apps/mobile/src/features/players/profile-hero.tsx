@@ -18,6 +18,7 @@ import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CATEGORIES } from "../../format/categories";
 import { formatLevel } from "../../format/levels";
 import { useFormatters } from "../../hooks/use-formatters";
 
@@ -31,6 +32,16 @@ function describeProfile({ kind, level, hand, style }: PlayerProfile, t: TFuncti
     style && t(`players.style.${style}`),
   ];
   return parts.filter(Boolean).join(" · ");
+}
+
+/** Mixed and open apply to every player, so they are listed before their first match too. */
+function listRatings({ globalRating, categoryRatings }: PlayerProfile, t: TFunction): Stat[] {
+  const categoryStats = CATEGORIES.flatMap((category) => {
+    const rating = categoryRatings.find((entry) => entry.category === category)?.rating;
+    const isListed = rating !== undefined || category === "mixed" || category === "open";
+    return isListed ? [{ label: t(`common.category.${category}`), value: rating ?? "–" }] : [];
+  });
+  return [{ label: t("rankings.global"), value: globalRating, color: "accent" }, ...categoryStats];
 }
 
 function IconCaption({ icon, text }: { icon: IconComponent; text: string }): ReactElement {
@@ -49,13 +60,6 @@ export function ProfileHero({ player }: { player: PlayerProfile }): ReactElement
   const { formatInteger } = useFormatters();
   const isNarrow = useIsNarrow();
   const { homeClub, rank } = player;
-  const ratings: Stat[] = [
-    { label: t("rankings.global"), value: player.globalRating, color: "accent" },
-    ...player.categoryRatings.map(({ category, rating }) => ({
-      label: t(`common.category.${category}`),
-      value: rating,
-    })),
-  ];
 
   return (
     <HeroCard gap={16} paddingHorizontal={isNarrow ? 16 : 20}>
@@ -74,7 +78,7 @@ export function ProfileHero({ player }: { player: PlayerProfile }): ReactElement
           )}
         </YStack>
       </XStack>
-      {player.kind !== "former" && <StatCells stats={ratings} isOnHero />}
+      {player.kind !== "former" && <StatCells stats={listRatings(player, t)} isOnHero />}
     </HeroCard>
   );
 }

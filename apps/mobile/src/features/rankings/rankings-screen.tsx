@@ -19,6 +19,7 @@ import { useTranslation } from "react-i18next";
 import { PaginatedList } from "../../components/paginated-list";
 import { SlidingCell } from "../../components/sliding-cell";
 import { TabScreen } from "../../components/tab-screen";
+import { CATEGORIES } from "../../format/categories";
 import { useRowVisibility } from "../../hooks/use-row-visibility";
 import { useViewerId } from "../../stores/session";
 import { RankingListRow } from "./ranking-list-row";
@@ -26,7 +27,6 @@ import { RatingHistoryCard } from "./rating-history-card";
 import { useRankings, useRatingHistory } from "./use-rankings";
 
 const AUDIENCES: RankingAudience[] = ["friends", "all"];
-const CATEGORIES: Category[] = ["men", "women", "mixed", "open"];
 
 export function RankingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -89,7 +89,7 @@ export function RankingsScreen(): ReactElement {
               <Button
                 icon={Plus}
                 label={t("matches.logMatch")}
-                onPress={() => router.push("/matches/log")}
+                onPress={() => router.navigate("/matches/log")}
               />
             </EmptyState>
           }
