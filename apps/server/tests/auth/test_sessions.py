@@ -45,9 +45,9 @@ def test_unused_session_expires(player):
         assert player.get("/players/me").status_code == 401
 
 
-def test_use_extends_the_session(player):
+def test_requesting_a_socket_token_extends_the_session(player):
     with advance_time(days=170):
-        player.get_profile()
+        read_json(player.post("/auth/socket-token"))
 
     with advance_time(days=340):
         assert player.get("/players/me").status_code == 200

@@ -68,17 +68,19 @@ class AuthenticatedCaller(AnonymousCaller):
         self.is_write = request.method != "GET"
 
     @contextmanager
-    def begin(self) -> Iterator[RequestContext]:
-        """Open the request's transaction, which commits when the block ends. A GET needs none.
+    def begin(self, *, needs_snapshot: bool = True) -> Iterator[RequestContext]:
+        """Open the request's transaction, which commits when the block ends.
+
+        The queries of a GET share one snapshot, so each finds the rows that an earlier one named.
+        Without `needs_snapshot`, a GET saves the round trips of BEGIN and COMMIT.
 
         The handler calls this on its own thread. A dependency that held a connection while it
         waited for a thread would deadlock under load, and would commit after the response.
         """
         with self.session_factory.begin() as session:
             if not self.is_write:
-                # At READ COMMITTED each query has its own snapshot anyway, so BEGIN and COMMIT
-                # would only add two round trips.
-                session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+                isolation_level = "REPEATABLE READ" if needs_snapshot else "AUTOCOMMIT"
+                session.connection(execution_options={"isolation_level": isolation_level})
             verify_session(session, self.claims.session_id, is_write=self.is_write)
             yield RequestContext(
                 session=session,

@@ -30,17 +30,18 @@ def start_session(session: Session, player_id: UUID) -> SessionClaims:
 
 
 def verify_session(session: Session, session_id: UUID, *, is_write: bool = False) -> None:
-    """Raise InvalidSessionError for a revoked or expired session, and extend one that is in use.
+    """Raise InvalidSessionError for a revoked or expired session.
 
     With `is_write`, the row stays locked against deletion until the transaction ends, so that no
-    write by a player can commit after the deletion of their account.
+    write by a player can commit after the deletion of their account. A write also extends the
+    session: the app sends one at every launch, for its socket token.
     """
     query = LOCKING_EXPIRY_QUERY if is_write else EXPIRY_QUERY
     expires_at = session.connection().scalar(query, {"session_id": session_id})
     now = get_current_time()
     if expires_at is None or expires_at <= now:
         raise InvalidSessionError
-    if expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
+    if is_write and expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
         session.execute(
             update(AuthSession)
             .where(AuthSession.id == session_id)

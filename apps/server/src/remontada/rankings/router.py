@@ -27,7 +27,7 @@ router = APIRouter(tags=["rankings"])
 @router.get("/seasons/{season_id}/standings", responses=declare_errors(SeasonNotFoundError))
 @dispatch_once
 def get_standings(season_id: UUID, page: PageQuery, caller: Caller) -> StandingsPage:
-    with caller.begin() as context:
+    with caller.begin(needs_snapshot=False) as context:
         return standings.get_standings(context, page, season_id=season_id)
 
 
