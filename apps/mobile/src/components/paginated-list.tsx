@@ -114,6 +114,8 @@ export function PaginatedList<Item>({
       onEndReachedThreshold={1}
       initialNumToRender={14}
       windowSize={7}
+      // Android detaches a row that the keyboard pushes out of view, which closes the row's sheet.
+      removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         header ? (

@@ -20,7 +20,6 @@ import { useMatch } from "./use-match";
 
 const SKELETON = (
   <ScrollContent>
-    {" "}
     <SkeletonGroup>
       <Skeleton height={216} borderRadius="$panel" />
       <Skeleton width={140} height={18} marginTop={8} />

@@ -1,6 +1,6 @@
 import type { NotificationKind, NotificationView } from "@remontada/api-client";
 import { Avatar, type IconComponent, IconTile, ListRow, type Tone, YStack } from "@remontada/ui";
-import { useRouter } from "expo-router";
+import { type Href, useRouter } from "expo-router";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import Bell from "lucide-react-native/icons/bell";
 import CalendarX from "lucide-react-native/icons/calendar-x";
@@ -15,6 +15,7 @@ import { useFormatters } from "../../hooks/use-formatters";
 import { getNotificationHref } from "./notification-href";
 
 const LEADING_SIZE = 40;
+const TAB_HREFS: Href[] = ["/friends", "/matches"];
 
 /** The kinds whose text names no player. The others show their actor's avatar. */
 const TILES: Partial<Record<NotificationKind, { icon: IconComponent; tone: Tone }>> = {
@@ -40,6 +41,15 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
   const { kind, actor, league, scheduledAt, createdAt } = notification;
   const href = getNotificationHref(notification);
   const tile = TILES[kind];
+
+  function openSubject(subjectHref: Href): void {
+    // Navigating to a tab would stack a second tab bar above this screen, with no back button.
+    if (TAB_HREFS.includes(subjectHref)) {
+      router.dismissTo(subjectHref);
+    } else {
+      router.navigate(subjectHref);
+    }
+  }
 
   return (
     <ListRow
@@ -74,7 +84,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
       }
       hasChevron={href !== null && !isNew}
       isHighlighted={isNew}
-      onPress={href === null ? undefined : () => router.navigate(href)}
+      onPress={href === null ? undefined : () => openSubject(href)}
     />
   );
 }
