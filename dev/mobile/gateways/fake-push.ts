@@ -8,7 +8,7 @@ const PERMISSION_KEY = "dev.pushPermission";
 const REMINDER_KEY_PREFIX = "dev.reminder.";
 const ANSWERED_PERMISSIONS: PushPermission[] = ["denied", "inexact", "granted"];
 
-export type NotificationPresenter = (content: ReminderContent, onTap: () => void) => void;
+type NotificationPresenter = (content: ReminderContent, onTap: () => void) => void;
 
 async function getPermission(): Promise<PushPermission> {
   const storedValue = await AsyncStorage.getItem(PERMISSION_KEY);

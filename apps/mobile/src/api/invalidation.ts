@@ -41,6 +41,8 @@ const RATING_QUERIES: QueryOperationId[] = [
   "getSeasonSummary",
   "getStandings",
   "listFriends",
+  "listGuests",
+  "listMembers",
   "listRankings",
 ];
 

@@ -18,7 +18,7 @@ const requestSchema = z.object({
   query: parametersSchema,
 });
 
-export type QueryRequest = z.infer<typeof requestSchema>;
+type QueryRequest = z.infer<typeof requestSchema>;
 
 /** Returns the request in a generated query key, or undefined for any other key. */
 export function parseQueryKey(queryKey: QueryKey): QueryRequest | undefined {

@@ -27,17 +27,34 @@ interface PaginatedQueryOptions {
   keepsPreviousData?: boolean;
 }
 
-/** Runs a generated `...InfiniteOptions` with the API's keyset pagination. */
+interface PaginatedOptions<ItemPage, Key extends QueryKey> extends GeneratedInfiniteOptions<
+  ItemPage,
+  Key
+> {
+  initialPageParam: PageParam<Key>;
+  getNextPageParam: (lastPage: ItemPage) => string | null;
+}
+
+/** Adds the API's keyset pagination to a generated `...InfiniteOptions`. */
+export function buildPaginatedOptions<ItemPage extends Page<unknown>, Key extends QueryKey>({
+  queryKey,
+  queryFn,
+}: GeneratedInfiniteOptions<ItemPage, Key>): PaginatedOptions<ItemPage, Key> {
+  return {
+    queryKey,
+    queryFn,
+    initialPageParam: queryKey[0],
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+  };
+}
+
 export function usePaginatedQuery<ItemPage extends Page<unknown>, Key extends QueryKey>(
-  { queryKey, queryFn }: GeneratedInfiniteOptions<ItemPage, Key>,
+  generatedOptions: GeneratedInfiniteOptions<ItemPage, Key>,
   { keepsPreviousData = false, ...options }: PaginatedQueryOptions = {},
 ): UseInfiniteQueryResult<InfiniteData<ItemPage>, AxiosError> {
   return useInfiniteQuery<ItemPage, AxiosError, InfiniteData<ItemPage>, Key, PageParam<Key>>({
-    queryKey,
-    queryFn,
+    ...buildPaginatedOptions(generatedOptions),
     ...options,
-    initialPageParam: queryKey[0],
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }

@@ -3,7 +3,7 @@ interface NamedPlayer {
   kind?: string;
 }
 
-export function getFirstName(displayName: string): string {
+function getFirstName(displayName: string): string {
   return displayName.split(" ")[0] ?? displayName;
 }
 

@@ -4,9 +4,8 @@ import type { ReactElement } from "react";
 import { MatchQueueSender } from "../features/match-queue/match-queue-sender";
 import { RealtimeSync } from "../features/realtime/realtime-sync";
 import { ReminderSync } from "../features/reminders/reminder-sync";
-import { SchedulePrefetch } from "../features/schedule/schedule-prefetch";
 import { DeviceSettingsSync } from "../features/settings/device-settings-sync";
-import { TabPrefetch } from "./tab-prefetch";
+import { OfflinePrefetch } from "./offline-prefetch";
 
 /** Background work that runs while a player is signed in. */
 export function AccountServices(): ReactElement | null {
@@ -17,10 +16,9 @@ export function AccountServices(): ReactElement | null {
     <>
       <RealtimeSync />
       <ReminderSync />
-      <SchedulePrefetch />
       <MatchQueueSender />
       <DeviceSettingsSync />
-      <TabPrefetch />
+      <OfflinePrefetch />
     </>
   );
 }

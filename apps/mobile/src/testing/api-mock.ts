@@ -7,7 +7,7 @@ import openApi from "../../../server/openapi.json";
 type Api = typeof api;
 
 /** The name of any generated request function. */
-export type OperationId = {
+type OperationId = {
   [Name in keyof Api]: `${Name}Mutation` extends keyof Api
     ? Name
     : `${Name}Options` extends keyof Api
@@ -22,7 +22,7 @@ type ResponseBody<Id extends OperationId> =
       : never
     : never;
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** The URL's path, such as `/matches/42/confirm`. */
   path: string;
   query: Record<string, string>;
@@ -135,6 +135,15 @@ export const apiMock = {
 
   getRequests(operationId: OperationId): RecordedRequest[] {
     return requests.get(operationId) ?? [];
+  },
+
+  /** Returns the operation of each recorded request, sorted. */
+  listRequestedOperations(): string[] {
+    return [...requests].flatMap(([operationId, calls]) => calls.map(() => operationId)).sort();
+  },
+
+  clearRequests(): void {
+    requests.clear();
   },
 };
 

@@ -3,7 +3,7 @@ import type { ImportName, ImportPreview, ImportRow, ImportSummary } from "@remon
 import { LUCIA, MARCO } from "./fixtures";
 
 /** A name that would become a new guest. */
-export function buildImportName(name: string, overrides: Partial<ImportName> = {}): ImportName {
+function buildImportName(name: string, overrides: Partial<ImportName> = {}): ImportName {
   return {
     name,
     rowCount: 2,

@@ -1,13 +1,15 @@
 import type {
+  Guest,
   LeagueDetail,
   LeagueMember,
   PlayerSummary,
+  SeasonSummary,
   SeasonView,
   StandingsPage,
   StandingsRow,
 } from "@remontada/api-client";
 
-import { buildPage, LUCIA, MARCO, VIEWER_ID } from "./fixtures";
+import { buildPage, LUCIA, MARCO, SARA, VIEWER_ID } from "./fixtures";
 
 export function buildSeason(overrides: Partial<SeasonView> = {}): SeasonView {
   return {
@@ -85,4 +87,25 @@ export function buildStandings(players: PlayerSummary[]): StandingsPage {
     recentForm: ["loss", "win"],
   }));
   return { ...buildPage(rows), viewerRow: rows.find((row) => row.player.id === VIEWER_ID) ?? null };
+}
+
+/** A closed season that Marco won. */
+export function buildSeasonSummary(): SeasonSummary {
+  const podium = buildStandings([MARCO, LUCIA, SARA]).items;
+  return {
+    league: { id: "crew", name: "Thursday Crew" },
+    season: { id: "season-2", name: "Winter 2027", status: "closed" },
+    champion: podium[0] ?? null,
+    podium,
+    biggestClimb: { player: SARA, points: 64 },
+    bestPair: { players: [LUCIA, MARCO], played: 5, won: 4 },
+    matchCount: 12,
+  };
+}
+
+export function buildGuest(): Guest {
+  return {
+    player: { id: "toni", displayName: "Toni", photoUrl: null, kind: "guest" },
+    matchCount: 6,
+  };
 }

@@ -1,6 +1,7 @@
 import type {
   Home,
   MatchTotals,
+  NotificationView,
   PlayerListItem,
   PlayerProfile,
   PlayerStatistics,
@@ -9,7 +10,7 @@ import type {
   RatingHistory,
 } from "@remontada/api-client";
 
-import { buildPage, CLUB, LUCIA, VIEWER_ID } from "./fixtures";
+import { buildPage, CLUB, LUCIA, MARCO, VIEWER_ID } from "./fixtures";
 
 const DAY_MS = 24 * 60 * 60_000;
 const NO_TOTALS: MatchTotals = { played: 0, won: 0, lost: 0, winRate: null, gameDifference: 0 };
@@ -108,4 +109,19 @@ export function buildRatingHistory(deltas: number[]): RatingHistory {
     return { matchId: `match-${index}`, playedAt, rating, delta };
   });
   return { rating, points };
+}
+
+/** Marco's invitation to a match, already read. */
+export function buildNotification(overrides: Partial<NotificationView> = {}): NotificationView {
+  return {
+    id: "notification",
+    kind: "match_invitation",
+    actor: MARCO,
+    matchId: "match",
+    league: null,
+    scheduledAt: null,
+    createdAt: new Date().toISOString(),
+    isRead: true,
+    ...overrides,
+  };
 }

@@ -13,13 +13,14 @@ import { API_URL, apiMock } from "./api-mock";
 import { buildOwnPlayer, VIEWER_ID } from "./fixtures";
 import { createTestGateways, type TestGateways } from "./gateways";
 
-interface RenderOptions {
+export interface RenderOptions {
   /** Null starts signed out. */
   playerId?: string | null;
+  isProfileComplete?: boolean;
   gateways?: TestGateways;
 }
 
-const routes = getMockContext(`${__dirname}/../app`);
+export const routes = getMockContext(`${__dirname}/../app`);
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -39,19 +40,25 @@ export async function advanceTime(durationMs: number): Promise<void> {
 /** Starts the whole app at `url`. Storage persists within a test, so a second call is a cold start. */
 export async function renderApp(
   url: string,
-  { playerId = VIEWER_ID, gateways = createTestGateways() }: RenderOptions = {},
+  {
+    playerId = VIEWER_ID,
+    isProfileComplete = true,
+    gateways = createTestGateways(),
+  }: RenderOptions = {},
 ): Promise<TestGateways> {
   if (playerId !== null) {
     await writeSession(gateways.tokenStorage, {
       token: `token-${playerId}`,
       playerId,
-      isProfileComplete: true,
+      isProfileComplete,
     });
   }
   render(
     <AppProviders apiUrl={API_URL} gateways={gateways}>
       <ExpoRoot context={routes} location={url} />
     </AppProviders>,
+    // A browser draws text outside `Text`, but a phone does not.
+    { unstable_validateStringsRenderedWithinText: true },
   );
   // Restoring the session, restoring the cache and the first responses each need a render.
   for (let renderIndex = 0; renderIndex < 3; renderIndex += 1) {

@@ -9,7 +9,7 @@ import { Card } from "../layout/card";
 import type { IconComponent } from "../primitives/icon";
 import { Heading, Text } from "../primitives/text";
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   title: string;
   message: string;
   /** Shown in a tile, in place of the court illustration. */

@@ -5,7 +5,7 @@ import { ButtonField } from "./button-field";
 import type { FieldProps } from "./field";
 import { PickerSheet } from "./picker-sheet";
 
-export type SelectFieldProps<Value extends string> = FieldProps & OptionControlProps<Value>;
+type SelectFieldProps<Value extends string> = FieldProps & OptionControlProps<Value>;
 
 export function SelectField<Value extends string>({
   hint,

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "../theme/metrics";
 import { useColors } from "../theme/use-colors";
 
-export interface ScreenScrollOptions {
+interface ScreenScrollOptions {
   onRefresh?: () => void;
   isRefreshing?: boolean;
 }

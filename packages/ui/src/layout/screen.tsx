@@ -9,7 +9,7 @@ import { useBottomPadding } from "./use-bottom-padding";
 
 const MIN_TOP_PADDING = 8;
 
-export interface ScreenProps {
+interface ScreenProps {
   header?: ReactNode;
   /** Pinned to the bottom edge, or above the keyboard while it is open. */
   footer?: ReactNode;

@@ -11,7 +11,7 @@ import type { Tone } from "../theme/colors";
 import { Overlay, type OverlayControlProps } from "./overlay";
 import { useOverlayPresence } from "./use-overlay-presence";
 
-export interface DialogProps extends OverlayControlProps {
+interface DialogProps extends OverlayControlProps {
   title: string;
   message?: string;
   icon?: IconComponent;

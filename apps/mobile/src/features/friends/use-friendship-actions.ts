@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 import type { ChangeEvent } from "../../api/invalidation";
 import { useApiMutation } from "../../api/use-api-mutation";
 
-export interface FriendshipAction {
+interface FriendshipAction {
   isPending: boolean;
   onPress: () => void;
 }

@@ -1,4 +1,4 @@
-import type { Guest, GuestClaimView, GuestPage } from "@remontada/api-client";
+import type { GuestClaimView, GuestPage } from "@remontada/api-client";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
@@ -10,16 +10,18 @@ import {
   pressButton,
   renderApp,
 } from "../../testing";
-import { buildLeague, buildOthersLeague, buildStandings } from "../../testing/league-fixtures";
+import {
+  buildGuest,
+  buildLeague,
+  buildOthersLeague,
+  buildStandings,
+} from "../../testing/league-fixtures";
 import { useClaimPromptStore } from "./claim-prompt-store";
 
 const LEAGUE_URL = "/leagues/crew";
 const GUESTS_URL = "/leagues/crew/guests";
 const PROMPT_TITLE = "Played here before?";
-const TONI: Guest = {
-  player: { id: "toni", displayName: "Toni", photoUrl: null, kind: "guest" },
-  matchCount: 6,
-};
+const TONI = buildGuest();
 const CLAIM: GuestClaimView = {
   id: "claim-1",
   guest: TONI,

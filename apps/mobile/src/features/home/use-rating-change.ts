@@ -2,7 +2,7 @@ import type { Home } from "@remontada/api-client";
 import { useFocusEffect, useIsFocused } from "expo-router";
 import { useCallback, useState } from "react";
 
-export interface RatingChange {
+interface RatingChange {
   isGain: boolean;
   /** Positive when the player has moved up the global ranking. */
   rankGain: number;

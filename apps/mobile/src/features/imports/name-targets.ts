@@ -2,7 +2,7 @@ import type { ImportName, ImportNameChoice, ImportPreview } from "@remontada/api
 import type { AvatarPerson } from "@remontada/ui";
 
 /** Someone that a name in the file can stand for. */
-export interface NameTarget {
+interface NameTarget {
   person: AvatarPerson;
   kind: "suggested" | "member" | "guest" | "newGuest";
   isSelected: boolean;

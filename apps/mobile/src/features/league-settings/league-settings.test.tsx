@@ -7,7 +7,6 @@ import {
   buildPage,
   getCurrentPath,
   LUCIA,
-  MARCO,
   pressButton,
   renderApp,
   SARA,
@@ -17,7 +16,7 @@ import {
   buildMember,
   buildOthersLeague,
   buildSeason,
-  buildStandings,
+  buildSeasonSummary,
 } from "../../testing/league-fixtures";
 import { buildMatch } from "../../testing/match-fixtures";
 
@@ -161,17 +160,8 @@ describe("ending the season", () => {
   });
 
   test("the ended season's summary opens", async () => {
-    const podium = buildStandings([MARCO, LUCIA, SARA]).items;
     apiMock.respond("startSeason", buildSeason({ id: "season-3", name: "Season 3", number: 3 }));
-    apiMock.respond("getSeasonSummary", {
-      league: { id: "crew", name: "Thursday Crew" },
-      season: { id: "season-2", name: "Winter 2027", status: "closed" },
-      champion: podium[0] ?? null,
-      podium,
-      biggestClimb: { player: SARA, points: 64 },
-      bestPair: { players: [LUCIA, MARCO], played: 5, won: 4 },
-      matchCount: 12,
-    });
+    apiMock.respond("getSeasonSummary", buildSeasonSummary());
     await renderApp(SETTINGS_URL);
 
     await pressButton(/^End the season/);

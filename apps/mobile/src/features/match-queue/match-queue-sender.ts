@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 import { useIsOnline } from "../../hooks/use-is-online";
 import { resumeMatchQueue } from "../../stores/match-queue";
 import { useViewerId } from "../../stores/session";
-import { useMatchOptions } from "../matches/use-match-options";
 import { findNextEntry, getDueTime } from "./response-table";
 import { sendEntry } from "./send-entry";
 import { useQueueEntries } from "./use-queue-entries";
@@ -18,8 +17,6 @@ export function MatchQueueSender(): null {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const nextEntry = findNextEntry(useQueueEntries() ?? []);
-  // Keeps the options cached, so that Log match opens offline even if it has never been opened.
-  useMatchOptions();
 
   useEffect(() => {
     void resumeMatchQueue(viewerId);

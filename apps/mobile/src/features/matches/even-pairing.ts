@@ -1,6 +1,6 @@
 import { getTeamRating, getWinChance, type RatedPlayer } from "./rating-estimate";
 
-export interface Pairing<Player extends RatedPlayer> {
+interface Pairing<Player extends RatedPlayer> {
   teamA: Player[];
   teamB: Player[];
   winChanceA: number;

@@ -5,7 +5,7 @@ export type TeamSide = "A" | "B";
 export type SetErrorCode = "unfinished" | "noTwoGameLead" | "tooManyGames" | "earlySuperTieBreak";
 
 export const MAX_SET_COUNT = 3;
-export const MAX_GAME_COUNT = 7;
+const MAX_GAME_COUNT = 7;
 export const SUPER_TIE_BREAK_SET_INDEX = 2;
 
 export function isSuperTieBreak({ a, b }: SetScore): boolean {

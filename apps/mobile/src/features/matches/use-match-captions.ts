@@ -2,8 +2,8 @@ import type { MatchView } from "@remontada/api-client";
 import { useTranslation } from "react-i18next";
 
 import { getShortName } from "../../format/names";
+import { useCurrentTime } from "../../hooks/use-current-time";
 import { useFormatters } from "../../hooks/use-formatters";
-import { useCurrentTime } from "../schedule/use-current-time";
 import { findPlayerSide, getOppositeSide, getTeam } from "./match-teams";
 
 interface MatchCaptions {

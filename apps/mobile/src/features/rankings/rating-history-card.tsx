@@ -21,8 +21,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ApiQuery } from "../../api/query-types";
+import { useCurrentTime } from "../../hooks/use-current-time";
 import { useFormatters } from "../../hooks/use-formatters";
-import { useCurrentTime } from "../schedule/use-current-time";
 import { CHART_HEIGHT, RatingChart } from "./rating-chart";
 import { getRatingTrend } from "./rating-series";
 

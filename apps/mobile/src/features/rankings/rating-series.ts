@@ -5,13 +5,13 @@ const MAX_SECTION_COUNT = 4;
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 const WEEKS_PER_MONTH = 52 / 12;
 
-export interface RatingAxis {
+interface RatingAxis {
   minimum: number;
   step: number;
   sectionCount: number;
 }
 
-export interface RatingTrend {
+interface RatingTrend {
   delta: number;
   unit: "matches" | "weeks" | "months";
   count: number;

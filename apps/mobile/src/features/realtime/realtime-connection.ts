@@ -4,7 +4,7 @@ import type { ChangeEvent } from "../../api/invalidation";
 import type { RealtimeGateway } from "../../gateways";
 
 /** The server sends a ping every 25 seconds, so this allows for one lost ping. */
-export const HEARTBEAT_TIMEOUT_MS = 60_000;
+const HEARTBEAT_TIMEOUT_MS = 60_000;
 const BASE_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -16,7 +16,7 @@ interface RealtimeConnectionOptions {
 }
 
 /** Exponential backoff. The jitter spreads the reconnections that follow a server restart. */
-export function getRetryDelay(failureCount: number): number {
+function getRetryDelay(failureCount: number): number {
   const delayMs = Math.min(BASE_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
   return delayMs * (0.5 + Math.random() / 2);
 }

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { DateTimeField } from "../../components/date-time-field";
 import { FormScreen } from "../../components/form-screen";
+import { useCurrentTime } from "../../hooks/use-current-time";
 import { useGoBack } from "../../hooks/use-go-back";
 import { translateMessage } from "../../i18n/translation-key";
 import { useViewerId } from "../../stores/session";
@@ -18,7 +19,6 @@ import { LineupField } from "./lineup-field";
 import { getLatestStart } from "./schedule-dates";
 import type { ScheduleValues } from "./schedule-schema";
 import type { ScheduledMatch } from "./scheduled-match";
-import { useCurrentTime } from "./use-current-time";
 import { useScheduleForm } from "./use-schedule-form";
 
 interface ScheduleFormProps {

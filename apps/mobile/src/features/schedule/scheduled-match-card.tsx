@@ -6,13 +6,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { getShortName } from "../../format/names";
+import { useCurrentTime } from "../../hooks/use-current-time";
 import { useFormatters } from "../../hooks/use-formatters";
 import { AddScoreButton } from "./add-score-button";
 import { AttendancePill } from "./attendance-pill";
 import { canJoin, InvitationButtons } from "./invitation-buttons";
 import { MatchSummaryLine } from "./match-summary-line";
 import { canAddScore, getAttendingPlayers, hasStarted, isScheduled } from "./scheduled-match";
-import { useCurrentTime } from "./use-current-time";
 
 /** Beyond this distance, the tile's weekday and day do not identify the month. */
 const MONTH_CAPTION_THRESHOLD_MS = 14 * 24 * 60 * 60 * 1000;

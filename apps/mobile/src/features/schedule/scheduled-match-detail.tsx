@@ -3,6 +3,7 @@ import { SectionHeading } from "@remontada/ui";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useCurrentTime } from "../../hooks/use-current-time";
 import { MatchReminderNote } from "../reminders/match-reminder-note";
 import { AddScoreButton } from "./add-score-button";
 import { canJoin, InvitationButtons } from "./invitation-buttons";
@@ -10,7 +11,6 @@ import { MatchActionList } from "./match-action-list";
 import { ParticipantList } from "./participant-list";
 import { canAddScore, hasStarted, isScheduled } from "./scheduled-match";
 import { ScheduledMatchHero } from "./scheduled-match-hero";
-import { useCurrentTime } from "./use-current-time";
 
 /** The content of the match screen while the match is scheduled. */
 export function ScheduledMatchDetail({ match }: { match: MatchView }): ReactElement | null {

@@ -1,6 +1,6 @@
 import { Picker } from "@react-native-picker/picker";
-import type { NotificationView } from "@remontada/api-client";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { Platform } from "react-native";
 
 import {
@@ -15,6 +15,7 @@ import {
   setOnline,
   VIEWER_ID,
 } from "../../testing";
+import { buildNotification } from "../../testing/people-fixtures";
 
 async function setSwitch(name: string, value: boolean) {
   fireEvent(screen.getByLabelText(name), "valueChange", value);
@@ -206,18 +207,8 @@ describe("edit profile", () => {
 
 describe("notifications", () => {
   function respondWithInvitation({ isRead }: { isRead: boolean }) {
-    const notification: NotificationView = {
-      id: "notification",
-      kind: "match_invitation",
-      actor: MARCO,
-      matchId: "match",
-      league: null,
-      scheduledAt: null,
-      createdAt: new Date().toISOString(),
-      isRead,
-    };
     apiMock.respond("listNotifications", {
-      ...buildPage([notification]),
+      ...buildPage([buildNotification({ isRead })]),
       unreadCount: isRead ? 0 : 1,
     });
   }
@@ -229,6 +220,17 @@ describe("notifications", () => {
     await pressButton(/Marco Peña invited you to a match/);
 
     expect(getCurrentUrl()).toBe("/matches/match");
+  });
+
+  it("returns to the tabs for a subject that a tab shows", async () => {
+    const request = buildNotification({ kind: "friend_request" });
+    apiMock.respond("listNotifications", { ...buildPage([request]), unreadCount: 0 });
+    await renderApp("/notifications");
+
+    await pressButton(/Marco Peña/);
+
+    expect(getCurrentUrl()).toBe("/friends");
+    expect(router.canDismiss()).toBe(false);
   });
 
   it("marks unread notifications as read", async () => {

@@ -6,14 +6,14 @@ import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 
 import { getShortName } from "../../format/names";
+import { useCurrentTime } from "../../hooks/use-current-time";
 import { useFormatters } from "../../hooks/use-formatters";
-import { useCurrentTime } from "../schedule/use-current-time";
 import { CardFrame, CardText } from "./card-frame";
 
 const MAX_ROW_COUNT = 10;
 const MAX_LEADER_COUNT = 3;
-const COUNT_CELL = { variant: "caption", color: "$muted", width: 32, textAlign: "right" } as const;
-const RATING_CELL = { width: 54, textAlign: "right" } as const;
+const COUNT_CELL = { variant: "caption", color: "$muted", width: 24, textAlign: "right" } as const;
+const RATING_CELL = { width: 50, textAlign: "right" } as const;
 
 function Leaders({ rows }: { rows: StandingsRow[] }): ReactElement {
   return (
@@ -52,6 +52,7 @@ function StandingsTable({ rows }: { rows: StandingsRow[] }): ReactElement {
         <XStack
           key={player.id}
           minHeight={34}
+          paddingVertical={4}
           alignItems="center"
           borderTopWidth={1}
           borderColor="$surfaceVariant"

@@ -4,7 +4,7 @@ import { openAuthSessionAsync } from "expo-web-browser";
 
 import type { IdentityCredential, IdentityGateway, IdentityProvider } from "../identity";
 
-export interface IdentityConfig {
+interface IdentityConfig {
   /** The server's public HTTPS origin, which is also the app link's host. */
   apiUrl: string;
   clientIds: Record<IdentityProvider, string | undefined>;
