@@ -143,6 +143,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("photo_key IS NOT NULL"),
     )
     op.create_index(
+        "ix_player_rare_search_name",
+        "player",
+        ["search_name", "id"],
+        unique=False,
+        postgresql_where=sa.text("search_name ~ '[^a-z0-9 ]'"),
+    )
+    op.create_index(
         "ix_player_search_name",
         "player",
         ["search_name"],
@@ -270,7 +277,7 @@ def upgrade() -> None:
         sa.Column("played", sa.Integer(), nullable=False),
         sa.Column("won", sa.Integer(), nullable=False),
         sa.Column("game_difference", sa.Integer(), nullable=False),
-        sa.Column("recent_form", postgresql.ARRAY(sa.Boolean()), nullable=False),
+        sa.Column("recent_form", postgresql.ARRAY(sa.Boolean(), dimensions=1), nullable=False),
         sa.Column("is_listed", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["player_id"],
@@ -925,6 +932,11 @@ def downgrade() -> None:
         table_name="player",
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.drop_index(
+        "ix_player_rare_search_name",
+        table_name="player",
+        postgresql_where=sa.text("search_name ~ '[^a-z0-9 ]'"),
     )
     op.drop_index(
         "ix_player_photo_key",
