@@ -34,6 +34,14 @@ def test_imported_match_is_listed_as_imported(league):
     assert (match["isImported"], match["countedScopes"]) == (True, ["season"])
 
 
+def test_percent_encoded_file_name_is_stored_decoded(league):
+    files = {"file": ("Liga%20de%20p%C3%A1del.csv", CONTENT.encode())}
+
+    match_import = read_json(league.admin.post(f"{league.path}/imports", files=files))
+
+    assert match_import["fileName"] == "Liga de pádel.csv"
+
+
 def test_rows_of_one_day_replay_in_file_order(league):
     rows = ["2024-03-17,Ana,Bruno,Carla,Diego,6-0 6-0", "2024-03-17,Carla,Diego,Ana,Bruno,6-3 6-4"]
 

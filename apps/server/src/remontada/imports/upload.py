@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from urllib.parse import unquote
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -46,5 +47,7 @@ def parse_upload(
         questionnaire=questionnaire,
         row_limit=caller.settings.max_import_rows,
     )
-    file_name = CONTROL_CHARACTER_PATTERN.sub("", form.file.filename or "")[:MAX_FILE_NAME_LENGTH]
+    # React Native percent-encodes the name of a multipart file.
+    decoded_name = unquote(form.file.filename or "")
+    file_name = CONTROL_CHARACTER_PATTERN.sub("", decoded_name)[:MAX_FILE_NAME_LENGTH]
     return ParsedUpload(file_name, options, time_zone, spreadsheet, questionnaire.questions)
