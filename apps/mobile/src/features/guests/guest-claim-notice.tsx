@@ -46,6 +46,7 @@ function ClaimPrompt({ leagueId }: { leagueId: string }): ReactElement | null {
         />
         <Button
           flex={1}
+          variant="soft"
           size="small"
           label={t("guests.prompt.action")}
           onPress={() => router.navigate(`/leagues/${leagueId}/guests`)}

@@ -56,7 +56,7 @@ export function GuestOverlays({
           )}
           <ListRow
             icon={UserMinus}
-            title={t("leagues.members.remove")}
+            title={t("guests.remove.action")}
             isDestructive
             onPress={() => onChangeOverlay("remove")}
           />
@@ -75,7 +75,7 @@ export function GuestOverlays({
       <ConfirmDialog
         isOpen={overlay === "remove"}
         icon={UserMinus}
-        title={t("leagues.members.removeTitle", { name })}
+        title={t("guests.remove.title", { name })}
         message={t("guests.remove.message")}
         confirmLabel={t("common.remove")}
         isDestructive

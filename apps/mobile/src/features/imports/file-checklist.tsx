@@ -8,7 +8,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ColumnsSheet } from "./columns-sheet";
-import { hasSuggestion } from "./name-targets";
+import { findSimilarPlayer } from "./name-targets";
 import { NamesSheet } from "./names-sheet";
 import { RowsSheet } from "./rows-sheet";
 import type { ImportEditorProps } from "./use-import-flow";
@@ -16,17 +16,15 @@ import type { ImportEditorProps } from "./use-import-flow";
 type SheetName = "columns" | "names" | "matches" | "refused";
 
 function describeNames(
-  { preview: { names }, options }: ImportEditorProps,
+  { preview, options }: ImportEditorProps,
   t: TFunction,
 ): { tone: Tone; text: string } {
+  const { names } = preview;
   const unresolvedCount = names.filter(({ error }) => error !== null).length;
   if (unresolvedCount > 0) {
     return { tone: "danger", text: t("imports.names.unresolvedCount", { count: unresolvedCount }) };
   }
-  const chosenNames = new Set(options.nameChoices?.map(({ name }) => name));
-  const similarCount = names.filter(
-    (importName) => hasSuggestion(importName) && !chosenNames.has(importName.name),
-  ).length;
+  const similarCount = names.filter((name) => findSimilarPlayer(preview, options, name)).length;
   return similarCount > 0
     ? { tone: "warning", text: t("imports.names.similarCount", { count: similarCount }) }
     : { tone: "primary", text: t("imports.names.summary", { count: names.length }) };

@@ -122,6 +122,14 @@ describe("the preview", () => {
     ]);
   });
 
+  test("a name that resembles a member is pointed out", async () => {
+    await openPreview();
+
+    await pressButton(/1 name may already be in the league/);
+
+    expect(screen.getByText("Is it Marco Peña?")).toBeOnTheScreen();
+  });
+
   test("a name can be matched to a member", async () => {
     await openPreview();
 

@@ -1,4 +1,10 @@
-import type { ImportName, ImportNameChoice, ImportPreview } from "@remontada/api-client";
+import type {
+  ImportName,
+  ImportNameChoice,
+  ImportOptions,
+  ImportPreview,
+  PlayerSummary,
+} from "@remontada/api-client";
 import type { AvatarPerson } from "@remontada/ui";
 
 /** Someone that a name in the file can stand for. */
@@ -14,9 +20,17 @@ export function buildNewGuest(displayName: string): AvatarPerson {
   return { id: displayName, displayName };
 }
 
-/** Whether the name would become a new guest although it resembles a player of the league. */
-export function hasSuggestion({ guestName, suggestedPlayerIds }: ImportName): boolean {
-  return guestName !== null && suggestedPlayerIds.length > 0;
+/** Returns the player that a would-be guest resembles, until the admin has chosen for that name. */
+export function findSimilarPlayer(
+  preview: ImportPreview,
+  options: ImportOptions,
+  { name, guestName, suggestedPlayerIds: [suggestedId] }: ImportName,
+): PlayerSummary | undefined {
+  const isChosen = options.nameChoices?.some((choice) => choice.name === name);
+  if (suggestedId === undefined || guestName === null || isChosen) {
+    return undefined;
+  }
+  return preview.players.find(({ id }) => id === suggestedId);
 }
 
 /** Lists the suggested players, the league's other players, then the other names' new guests. */

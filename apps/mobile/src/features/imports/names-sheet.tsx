@@ -1,4 +1,4 @@
-import type { ImportName } from "@remontada/api-client";
+import type { ImportName, PlayerSummary } from "@remontada/api-client";
 import { Avatar, ListRow, Note, Pill, SearchField, Text, XStack } from "@remontada/ui";
 import Check from "lucide-react-native/icons/check";
 import { type ReactElement, useState } from "react";
@@ -8,10 +8,23 @@ import { normalizeSearchText } from "../../format/search-text";
 import { setNameChoice } from "./import-options";
 import { ListSheet, type SheetControlProps } from "./list-sheet";
 import { NameChoiceSheet } from "./name-choice-sheet";
-import { buildNewGuest, hasSuggestion } from "./name-targets";
+import { buildNewGuest, findSimilarPlayer } from "./name-targets";
 import type { ImportEditorProps } from "./use-import-flow";
 
-function NameStatus({ importName }: { importName: ImportName }): ReactElement {
+interface NameEntry {
+  importName: ImportName;
+  similarPlayer: PlayerSummary | undefined;
+}
+
+/** Names that block the import come first, then those that are worth a check. */
+function getSortIndex({ importName, similarPlayer }: NameEntry): number {
+  if (importName.error !== null) {
+    return 0;
+  }
+  return similarPlayer ? 1 : 2;
+}
+
+function NameStatus({ importName, similarPlayer }: NameEntry): ReactElement {
   const { t } = useTranslation();
   const { name, player, guestName } = importName;
 
@@ -24,22 +37,19 @@ function NameStatus({ importName }: { importName: ImportName }): ReactElement {
   if (guestName !== name) {
     return <Pill tone="primary" label={t("imports.names.namedGuest", { name: guestName })} />;
   }
-  return hasSuggestion(importName) ? (
-    <Pill tone="warning" label={t("imports.names.possibleMember")} />
+  return similarPlayer ? (
+    <Pill
+      tone="warning"
+      label={t("imports.names.possibleMember", { name: similarPlayer.displayName })}
+    />
   ) : (
     <Pill label={t("imports.names.kinds.newGuest")} />
   );
 }
 
-function NameRow({
-  importName,
-  onPress,
-}: {
-  importName: ImportName;
-  onPress: () => void;
-}): ReactElement {
+function NameRow({ entry, onPress }: { entry: NameEntry; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { name, player, guestName, rowCount } = importName;
+  const { name, player, guestName, rowCount } = entry.importName;
 
   return (
     <ListRow
@@ -47,7 +57,7 @@ function NameRow({
       title={name}
       subtitle={
         <XStack marginTop={2} columnGap={8} flexWrap="wrap" alignItems="center">
-          <NameStatus importName={importName} />
+          <NameStatus {...entry} />
           <Text variant="caption" color="$muted">
             {t("imports.matchCount", { count: rowCount })}
           </Text>
@@ -73,9 +83,13 @@ export function NamesSheet({
   const [isChoosing, setIsChoosing] = useState(false);
   const editedImportName = preview.names.find(({ name }) => name === editedName);
   const normalizedText = normalizeSearchText(searchText);
-  const matchingNames = preview.names.filter(({ name }) =>
-    normalizeSearchText(name).includes(normalizedText),
-  );
+  const entries = preview.names
+    .filter(({ name }) => normalizeSearchText(name).includes(normalizedText))
+    .map((importName) => ({
+      importName,
+      similarPlayer: findSimilarPlayer(preview, options, importName),
+    }))
+    .sort((a, b) => getSortIndex(a) - getSortIndex(b));
 
   return (
     <ListSheet
@@ -93,17 +107,13 @@ export function NamesSheet({
           />
         </>
       }
-      // Names that block the import come first.
-      items={[
-        ...matchingNames.filter(({ error }) => error !== null),
-        ...matchingNames.filter(({ error }) => error === null),
-      ]}
-      keyExtractor={({ name }) => name}
-      renderItem={(importName) => (
+      items={entries}
+      keyExtractor={({ importName }) => importName.name}
+      renderItem={(entry) => (
         <NameRow
-          importName={importName}
+          entry={entry}
           onPress={() => {
-            setEditedName(importName.name);
+            setEditedName(entry.importName.name);
             setIsChoosing(true);
           }}
         />

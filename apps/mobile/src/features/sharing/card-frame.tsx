@@ -5,6 +5,7 @@ import {
   Text,
   type TextProps,
   Theme,
+  useIsNarrow,
   XStack,
   YStack,
 } from "@remontada/ui";
@@ -36,13 +37,15 @@ export function CardFrame({
   label,
   children,
 }: CardFrameProps): ReactElement {
+  const padding = useIsNarrow() ? 12 : 18;
+
   return (
     <SpokenSummary label={label}>
       <Theme name="light">
         {/* Only the preview is rounded: chat apps fill transparent corners with black. */}
         <YStack borderRadius="$panel" overflow="hidden">
           <View ref={ref} collapsable={false}>
-            <YStack position="relative" padding={18} paddingTop={22} backgroundColor="$hero">
+            <YStack position="relative" padding={padding} paddingTop={22} backgroundColor="$hero">
               <CourtLines variant="screen" />
               <YStack gap={4} alignItems="center">
                 <CardText

@@ -89,7 +89,7 @@ export function ResultCard({ match, ref }: { match: MatchDetail; ref: Ref<View> 
       label={formatResultSummary(t, match)}
     >
       <YStack paddingTop={12} paddingBottom={16} gap={4} alignItems="center">
-        <XStack gap={18}>
+        <XStack gap={match.sets.length === 3 ? 16 : 26}>
           {match.sets.map((set, setIndex) => (
             <CardText
               key={setIndex}
@@ -109,7 +109,10 @@ export function ResultCard({ match, ref }: { match: MatchDetail; ref: Ref<View> 
       </YStack>
       <YStack gap={8}>
         <TeamPanel players={getTeam(match, winner)} isWinner rating={rating} />
-        <TeamPanel players={getTeam(match, loser)} isWinner={false} rating={rating} />
+        {/* The panel is translucent, and the court lines must not cross its names. */}
+        <YStack borderRadius="$card" backgroundColor="$hero">
+          <TeamPanel players={getTeam(match, loser)} isWinner={false} rating={rating} />
+        </YStack>
       </YStack>
     </CardFrame>
   );

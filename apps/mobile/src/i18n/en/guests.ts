@@ -30,6 +30,8 @@ export const guests = {
   },
   rename: { action: "Rename", title: "Rename guest" },
   remove: {
+    action: "Remove from the league",
+    title: "Remove {{name}}?",
     message: "They leave the standings and their scheduled matches. Their past results stay.",
     done: "Guest removed",
   },

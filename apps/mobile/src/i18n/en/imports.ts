@@ -101,7 +101,7 @@ export const imports = {
     samePerson: "Or the same person as",
     newGuestHint: "Not in the league yet",
     unresolved: "Choose who",
-    possibleMember: "New guest?",
+    possibleMember: "Is it {{name}}?",
     namedGuest: "Guest: {{name}}",
     kinds: {
       suggested: "Similar name",
@@ -127,7 +127,7 @@ export const imports = {
     title: "Import into",
     activeHint: "Adds to the current standings",
     past: "A new past season",
-    pastHint: "Closed, with its own standings and champion",
+    pastHint: "Closed, with its own standings",
     name: "Season name",
     defaultName: "Earlier results",
   },

@@ -33,6 +33,8 @@ export const guests: typeof english = {
   },
   rename: { action: "Cambiar el nombre", title: "Cambiar el nombre" },
   remove: {
+    action: "Quitar de la liga",
+    title: "¿Quitar a {{name}}?",
     message:
       "Saldrá de la clasificación y de sus partidos programados. Sus resultados anteriores se conservan.",
     done: "Invitado eliminado",

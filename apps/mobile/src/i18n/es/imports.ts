@@ -104,7 +104,7 @@ export const imports: typeof english = {
     samePerson: "O la misma persona que",
     newGuestHint: "Aún no está en la liga",
     unresolved: "Elige quién es",
-    possibleMember: "¿Nuevo invitado?",
+    possibleMember: "¿Es {{name}}?",
     namedGuest: "Invitado: {{name}}",
     kinds: {
       suggested: "Nombre parecido",
@@ -130,7 +130,7 @@ export const imports: typeof english = {
     title: "Importar en",
     activeHint: "Se suman a la clasificación actual",
     past: "Una temporada pasada",
-    pastHint: "Se crea cerrada, con su clasificación y su campeón",
+    pastHint: "Cerrada, con su propia clasificación",
     name: "Nombre de la temporada",
     defaultName: "Resultados anteriores",
   },
