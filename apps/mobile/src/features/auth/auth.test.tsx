@@ -171,7 +171,7 @@ describe("profile setup", () => {
     apiMock.respond("listClubs", buildPage([CLUB]));
     await openProfileSetup();
     await pressButton(/^Home club/);
-    await pressButton(/Pádel Norte/);
+    await pressButton(/^Pádel Norte/);
 
     await submitProfile();
 
