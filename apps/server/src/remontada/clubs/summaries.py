@@ -7,6 +7,9 @@ from sqlalchemy.orm import Session
 from remontada.clubs.errors import UnknownClubError
 from remontada.clubs.models import Club
 from remontada.core.schemas import ApiModel
+from remontada.core.statements import build_ids_filter
+
+_CLUBS_QUERY = select(Club).where(build_ids_filter(Club.id, "club_ids"))
 
 
 class ClubSummary(ApiModel):
@@ -26,7 +29,7 @@ def load_club_summaries(
     distinct_ids = {club_id for club_id in club_ids if club_id is not None}
     if not distinct_ids:
         return {}
-    clubs = session.scalars(select(Club).where(Club.id.in_(distinct_ids)))
+    clubs = session.scalars(_CLUBS_QUERY, {"club_ids": list(distinct_ids)})
     return {club.id: build_club_summary(club) for club in clubs}
 
 

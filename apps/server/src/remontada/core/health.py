@@ -23,6 +23,7 @@ async def get_health() -> HealthStatus:
 def get_readiness(request: Request) -> HealthStatus:
     """Readiness: answers 503 while the database is unreachable."""
     session_factory: SessionFactory = request.app.state.session_factory
-    with session_factory() as session:
+    # It commits, because psycopg discards a connection's prepared statements on a rollback.
+    with session_factory.begin() as session:
         session.execute(select(1))
     return HealthStatus()

@@ -1,3 +1,4 @@
+import re
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -15,7 +16,7 @@ from remontada.friendships.queries import (
     select_friend_ids,
 )
 from remontada.friendships.schemas import BlockedPlayerPage, PlayerListItem, PlayerPage
-from remontada.players.models import Player, PlayerKind
+from remontada.players.models import HAS_RARE_CHARACTER, RARE_CHARACTER_PATTERN, Player, PlayerKind
 from remontada.players.summaries import build_player_summary
 from remontada.ratings.queries import load_public_ratings
 
@@ -131,7 +132,11 @@ def _build_word_filter(word: str) -> ColumnElement[bool]:
     # a short query matches there only.
     if len(word) < TRIGRAM_LENGTH and word.isalnum():
         return or_(Player.search_name.like(f"{word}%"), Player.search_name.like(f"% {word}%"))
-    return Player.search_name.like(build_contains_pattern(word))
+    contains_word = Player.search_name.like(build_contains_pattern(word))
+    # Punctuation has no trigram either, but few names have any, and a partial index lists them.
+    if re.search(RARE_CHARACTER_PATTERN, word):
+        return and_(contains_word, HAS_RARE_CHARACTER)
+    return contains_word
 
 
 def _build_player_page(

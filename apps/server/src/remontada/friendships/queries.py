@@ -4,7 +4,14 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, and_, or_, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    and_,
+    or_,
+    select,
+    union_all,
+)
 from sqlalchemy.orm import Session
 
 from remontada.friendships.models import Block, Friendship, FriendshipStatus

@@ -1,10 +1,11 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import and_, func, or_
+from sqlalchemy import DateTime, and_, bindparam, func, or_
 
 from remontada.auth.dependencies import RequestContext
 from remontada.core.clock import get_current_time
+from remontada.core.statements import VIEWER_ID
 from remontada.friendships.lists import list_incoming_requests
 from remontada.home.schemas import Home
 from remontada.leagues.summaries import list_own_leagues
@@ -25,6 +26,25 @@ from remontada.ratings.scopes import GLOBAL_SCOPE_KEY
 
 TREND_MATCH_COUNT = 12
 MAX_SECTION_SIZE = 30
+
+_NOW = bindparam("now", type_=DateTime(timezone=True))
+_OLDEST_TIME = bindparam("oldest_time", type_=DateTime(timezone=True))
+_OWN_MATCHES = select_player_matches(VIEWER_ID).limit(MAX_SECTION_SIZE)
+_IS_SCHEDULED = and_(
+    Match.status == MatchStatus.SCHEDULED, MatchPlayer.response != InvitationResponse.DECLINED
+)
+_IS_WAITING_FOR_RESULT = and_(_IS_SCHEDULED, Match.scheduled_at.between(_OLDEST_TIME, _NOW))
+# A dispute has no deadline, and only its logger can end it: for the others it ages out.
+_IS_CURRENT_DISPUTE = and_(
+    Match.status == MatchStatus.DISPUTED,
+    or_(Match.logged_by_id == VIEWER_ID, Match.played_at >= _OLDEST_TIME),
+)
+_PAST_MATCHES_QUERY = _OWN_MATCHES.where(
+    or_(Match.status == MatchStatus.PENDING, _IS_CURRENT_DISPUTE, _IS_WAITING_FOR_RESULT)
+).order_by(func.coalesce(Match.played_at, Match.scheduled_at).desc(), Match.id)
+_UPCOMING_MATCHES_QUERY = _OWN_MATCHES.where(
+    MatchPlayer.played_at.is_(None), _IS_SCHEDULED, Match.scheduled_at > _NOW
+).order_by(Match.scheduled_at, Match.id)
 
 
 def get_home(context: RequestContext) -> Home:
@@ -57,27 +77,10 @@ def _load_open_matches(
     context: RequestContext, now: datetime
 ) -> tuple[Sequence[Match], Sequence[Match]]:
     """Return the player's open matches: past ones newest first, and upcoming ones soonest first."""
-    own_matches = select_player_matches(context.player_id).limit(MAX_SECTION_SIZE)
-    is_scheduled = and_(
-        Match.status == MatchStatus.SCHEDULED, MatchPlayer.response != InvitationResponse.DECLINED
-    )
-    oldest_time = now - MAX_RESULT_AGE
-    is_waiting_for_result = and_(is_scheduled, Match.scheduled_at.between(oldest_time, now))
-    # A dispute has no deadline, and only its logger can end it: for the others it ages out.
-    is_current_dispute = and_(
-        Match.status == MatchStatus.DISPUTED,
-        or_(Match.logged_by_id == context.player_id, Match.played_at >= oldest_time),
-    )
-    past = own_matches.where(
-        or_(Match.status == MatchStatus.PENDING, is_current_dispute, is_waiting_for_result)
-    )
-    upcoming = own_matches.where(
-        MatchPlayer.played_at.is_(None), is_scheduled, Match.scheduled_at > now
-    )
-    past_time = func.coalesce(Match.played_at, Match.scheduled_at)
+    parameters = {"viewer_id": context.player_id, "now": now, "oldest_time": now - MAX_RESULT_AGE}
     return (
-        context.session.scalars(past.order_by(past_time.desc(), Match.id)).all(),
-        context.session.scalars(upcoming.order_by(Match.scheduled_at, Match.id)).all(),
+        context.session.scalars(_PAST_MATCHES_QUERY, parameters).all(),
+        context.session.scalars(_UPCOMING_MATCHES_QUERY, parameters).all(),
     )
 
 

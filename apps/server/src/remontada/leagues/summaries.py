@@ -87,6 +87,10 @@ LEAGUE_SUMMARIES_QUERY: SummaryStatement = (
     .where(League.deleted_at.is_(None))
 )
 
+_OWN_LEAGUES_QUERY = LEAGUE_SUMMARIES_QUERY.where(
+    Membership.status == MembershipStatus.ACTIVE
+).order_by(Membership.joined_at, League.id)
+
 
 def load_league_summaries(
     session: Session, statement: SummaryStatement, *, viewer_id: UUID
@@ -115,10 +119,7 @@ def load_league_summaries(
 
 
 def list_own_leagues(session: Session, player_id: UUID) -> list[LeagueSummary]:
-    statement = LEAGUE_SUMMARIES_QUERY.where(Membership.status == MembershipStatus.ACTIVE).order_by(
-        Membership.joined_at, League.id
-    )
-    return load_league_summaries(session, statement, viewer_id=player_id)
+    return load_league_summaries(session, _OWN_LEAGUES_QUERY, viewer_id=player_id)
 
 
 def build_league_detail(context: RequestContext, league: League) -> LeagueDetail:

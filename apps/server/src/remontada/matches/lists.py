@@ -28,7 +28,7 @@ class ResultCursor(Cursor):
     id: UUID
 
 
-def select_player_matches(player_id: UUID) -> Select[Match]:
+def select_player_matches(player_id: SQLColumnExpression[UUID] | UUID) -> Select[Match]:
     return (
         select(Match)
         .join(MatchPlayer, MatchPlayer.match_id == Match.id)

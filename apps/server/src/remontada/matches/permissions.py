@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
+from typing import Protocol
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select
@@ -18,7 +19,6 @@ from remontada.matches.models import (
     UNRESOLVED_STATUSES,
     InvitationResponse,
     Match,
-    MatchPlayer,
     MatchStatus,
 )
 from remontada.matches.schemas import MatchAction
@@ -35,12 +35,23 @@ _IS_SEASON_CLOSED = exists().where(
 _ACCESS_QUERY = select(_IS_LEAGUE_ADMIN, _IS_SEASON_CLOSED)
 
 
+class LineupEntry(Protocol):
+    """A MatchPlayer, or a row with its columns."""
+
+    @property
+    def player_id(self) -> UUID: ...
+    @property
+    def slot(self) -> int: ...
+    @property
+    def response(self) -> InvitationResponse: ...
+
+
 @dataclass(frozen=True)
 class MatchAccess:
     """A match as it relates to one player."""
 
     match: Match
-    lineup: Sequence[MatchPlayer]
+    lineup: Sequence[LineupEntry]
     player_id: UUID
     is_league_admin: bool
     is_season_closed: bool

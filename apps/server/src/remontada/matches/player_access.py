@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import bindparam, exists, or_, select
 from sqlalchemy.orm import Session
 
 from remontada.core.statements import VIEWER_ID
@@ -14,12 +14,14 @@ _IS_PLAYER_VISIBLE = or_(
     exists().where(League.id == Player.guest_league_id, build_league_visible_filter(VIEWER_ID)),
 )
 
+_VISIBLE_PLAYER_QUERY = select(Player).where(
+    Player.id == bindparam("player_id"), _IS_PLAYER_VISIBLE
+)
+
 
 def get_visible_player(session: Session, *, player_id: UUID, viewer_id: UUID) -> Player:
     """Return the player. A guest exists only for those who may see the results of its league."""
-    player = session.scalar(
-        select(Player).where(Player.id == player_id, _IS_PLAYER_VISIBLE), {"viewer_id": viewer_id}
-    )
+    player = session.scalar(_VISIBLE_PLAYER_QUERY, {"player_id": player_id, "viewer_id": viewer_id})
     if player is None:
         raise PlayerNotFoundError
     return player

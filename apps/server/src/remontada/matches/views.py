@@ -1,4 +1,4 @@
-"""Builds the API's view of matches, with three queries for any number of them."""
+"""Builds the API's view of matches, with two queries for any number of them."""
 
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
@@ -6,7 +6,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import and_, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, load_only
 
 from remontada.auth.dependencies import RequestContext
 from remontada.clubs.models import Club
@@ -26,7 +26,13 @@ from remontada.matches.schemas import (
     SeasonReference,
     SetScore,
 )
-from remontada.players.summaries import PlayerSummary, load_player_summaries
+from remontada.players.models import Player
+from remontada.players.summaries import (
+    PLAYER_SUMMARY_COLUMNS,
+    PlayerSummary,
+    build_player_summary,
+    load_player_summaries,
+)
 from remontada.ratings.elo import is_team_a_slot
 from remontada.ratings.explanations import load_scope_ratings, project_scope_ratings
 from remontada.ratings.models import RatingChange
@@ -48,13 +54,25 @@ _SURROUNDINGS_QUERY = (
     .outerjoin(Season, Season.id == Match.season_id)
     .outerjoin(Club, Club.id == Match.club_id)
     .where(build_ids_filter(Match.id, "match_ids"))
+    .options(
+        load_only(League.name, League.admin_id),
+        load_only(Season.name, Season.status),
+        load_only(Club.name, Club.city, Club.country),
+    )
 )
 
 _LINEUPS_QUERY = (
-    select(MatchPlayer)
+    select(MatchPlayer.match_id, MatchPlayer.slot, MatchPlayer.response, *PLAYER_SUMMARY_COLUMNS)
+    .join(Player, Player.id == MatchPlayer.player_id)
     .where(build_ids_filter(MatchPlayer.match_id, "match_ids"))
     .order_by(MatchPlayer.slot)
 )
+
+
+class _LineupEntry(NamedTuple):
+    player_id: UUID
+    slot: int
+    response: InvitationResponse
 
 
 class _Surroundings(NamedTuple):
@@ -107,13 +125,17 @@ def _build_views(
         row[0]: _Surroundings._make(row[1:])
         for row in session.execute(_SURROUNDINGS_QUERY, parameters)
     }
-    lineups: dict[UUID, list[MatchPlayer]] = defaultdict(list)
-    player_ids = {match.organiser_id for match in matches}
-    player_ids |= {match.logged_by_id for match in matches}
-    for row in session.scalars(_LINEUPS_QUERY, parameters):
-        lineups[row.match_id].append(row)
-        player_ids.add(row.player_id)
-    players = load_player_summaries(session, player_ids, context.locale)
+    lineups: dict[UUID, list[_LineupEntry]] = defaultdict(list)
+    players: dict[UUID, PlayerSummary] = {}
+    for row in session.connection().execute(_LINEUPS_QUERY, parameters).all():
+        match_id, slot, response, player_id = row[:4]
+        lineups[match_id].append(_LineupEntry(player_id, slot, response))
+        if player_id not in players:
+            players[player_id] = build_player_summary(row, context.locale)
+    # This queries only for an organiser or logger who does not play, such as an importing admin.
+    author_ids = {match.organiser_id for match in matches}
+    author_ids |= {match.logged_by_id for match in matches}
+    players |= load_player_summaries(session, author_ids - players.keys(), context.locale)
 
     views = []
     for match in matches:

@@ -12,6 +12,10 @@ from remontada.core.text import normalize_search_text
 
 DEFAULT_REMINDER_MINUTES = 60
 
+# Punctuation and other scripts, in the syntax of both Python and PostgreSQL.
+RARE_CHARACTER_PATTERN = "[^a-z0-9 ]"
+HAS_RARE_CHARACTER = text(f"search_name ~ '{RARE_CHARACTER_PATTERN}'")
+
 
 class PlayerKind(StrEnum):
     ACCOUNT = "account"
@@ -41,6 +45,9 @@ class Player(Base):
             "search_name",
             postgresql_using="gin",
             postgresql_ops={"search_name": "gin_trgm_ops"},
+        ),
+        Index(
+            "ix_player_rare_search_name", "search_name", "id", postgresql_where=HAS_RARE_CHARACTER
         ),
         Index(
             "ix_player_photo_key",

@@ -65,7 +65,7 @@ def discard_photo(session: Session, player: Player) -> None:
 
 
 def load_photo(session_factory: SessionFactory, gateways: Gateways, key: str) -> bytes:
-    with session_factory() as session:
+    with session_factory.begin() as session:
         is_in_use = session.scalar(select(exists().where(Player.photo_key == key)))
     content = gateways.storage.get_object(key) if is_in_use else None
     if content is None:

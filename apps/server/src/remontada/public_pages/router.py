@@ -47,7 +47,7 @@ def get_invite_page(invite_code: str, visitor: Visitor, renderer: Renderer) -> H
                 player_id=None,
                 failure_class=InviteCodeNotFoundError,
             ),
-            visitor.session_factory() as session,
+            visitor.session_factory.begin() as session,
         ):
             league = find_league_by_invite_code(session, invite_code=invite_code)
     except InviteCodeNotFoundError:
@@ -67,7 +67,7 @@ def get_invite_page(invite_code: str, visitor: Visitor, renderer: Renderer) -> H
 
 @router.get("/standings/{token}")
 def get_standings_page(token: str, visitor: Visitor, renderer: Renderer) -> HTMLResponse:
-    with visitor.session_factory() as session:
+    with visitor.session_factory.begin() as session:
         league = session.scalar(select(League).where(League.public_standings_token == token))
         if league is None:
             return renderer.render_notice(

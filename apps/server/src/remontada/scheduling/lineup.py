@@ -8,7 +8,8 @@ from sqlalchemy.orm import Session
 
 from remontada.matches.access import load_lineup
 from remontada.matches.announcements import notify_players, publish_match_event
-from remontada.matches.models import InvitationResponse, Match, MatchPlayer
+from remontada.matches.models import InvitationResponse, Match
+from remontada.matches.permissions import LineupEntry
 from remontada.notifications.events import EventType
 from remontada.notifications.models import NotificationKind
 from remontada.notifications.service import resolve_notifications
@@ -21,7 +22,7 @@ def get_scheduled_at(match: Match) -> datetime:
     return match.scheduled_at
 
 
-def filter_attending(lineup: Sequence[MatchPlayer]) -> list[MatchPlayer]:
+def filter_attending(lineup: Sequence[LineupEntry]) -> list[LineupEntry]:
     """Drop the players who have declined, whose slots count as open."""
     return [entry for entry in lineup if entry.response is not InvitationResponse.DECLINED]
 
