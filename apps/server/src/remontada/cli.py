@@ -9,7 +9,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from remontada.accounts.deletion import delete_account
-from remontada.auth.identities import revoke_refresh_tokens
+from remontada.auth.refresh_tokens import revoke_refresh_tokens
 from remontada.core.database import SessionFactory, create_database_engine, create_session_factory
 from remontada.core.settings import Settings
 from remontada.gateways.production import create_production_gateways

@@ -4,8 +4,9 @@ import jwt
 import pytest
 from sqlalchemy import select
 
-from remontada.auth.identities import delete_identities, revoke_refresh_tokens
+from remontada.auth.identities import delete_identities
 from remontada.auth.models import Identity
+from remontada.auth.refresh_tokens import revoke_refresh_tokens
 from tests.support.identity_provider import NONCE, issue_id_token
 from tests.support.players import read_json
 from tests.support.production import APPLE_TEAM_KEY

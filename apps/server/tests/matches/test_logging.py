@@ -113,13 +113,13 @@ def test_played_at_is_at_most_90_days_back_and_10_minutes_ahead(league, offset, 
     assert get_error(response) == expected
 
 
-def test_friendly_accepts_friends_and_league_mates(league, player):
+def test_friendly_accepts_friends_and_league_members(league, player):
     create_friendship(league.admin, player)
 
     assert log_match([*league.members[:3], player])["kind"] == "friendly"
 
 
-def test_friendly_refuses_a_stranger(league, player):
+def test_friendly_refuses_an_unrelated_player(league, player):
     assert get_error(post_result([*league.members[:3], player])) == (422, "player_not_eligible")
 
 

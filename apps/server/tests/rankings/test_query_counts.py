@@ -37,9 +37,9 @@ def test_query_counts_do_not_grow_with_rows(league, create_player, count_queries
 
     add_activity(league, league.members)
     initial_counts = count_queries_by_path()
-    newcomers = [league.add_member(create_player(name)) for name in ("Eva", "Fran", "Gael")]
-    add_activity(league, [viewer, *newcomers])
-    add_activity(create_league(viewer, newcomers), [viewer, *reversed(newcomers)])
+    new_members = [league.add_member(create_player(name)) for name in ("Eva", "Fran", "Gael")]
+    add_activity(league, [viewer, *new_members])
+    add_activity(create_league(viewer, new_members), [viewer, *reversed(new_members)])
 
     assert count_queries_by_path() == initial_counts
 

@@ -96,7 +96,7 @@ def test_league_match_takes_only_members(league, player):
     assert get_error(response) == (422, "player_not_member")
 
 
-def test_friendly_takes_no_strangers(create_player, player):
+def test_friendly_refuses_an_unrelated_player(create_player, player):
     response = post_schedule(player, [player, create_player("Marco")])
 
     assert get_error(response) == (422, "player_not_eligible")

@@ -27,7 +27,7 @@ def test_season_picker_lists_played_seasons_for_a_member(league, confirmed_match
     assert (season["league"]["name"], season["name"]) == ("Thursday Crew", "Season 1")
 
 
-def test_season_picker_hides_a_private_league_from_a_stranger(league, confirmed_match, player):
+def test_season_picker_hides_a_private_league_from_a_non_member(league, confirmed_match, player):
     assert get_profile(player, league.admin.id)["seasons"] == []
 
 

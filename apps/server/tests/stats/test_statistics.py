@@ -121,7 +121,7 @@ def test_head_to_head_separates_opponents_from_partners(league, play_matches):
     }
 
 
-def test_stranger_sees_totals_but_no_partner_from_private_matches(league, play_matches, player):
+def test_non_member_sees_totals_but_no_partner_from_private_matches(league, play_matches, player):
     play_matches(league.members, WIN, WIN, WIN)
 
     statistics = get_statistics(player, league.admin)
@@ -129,7 +129,7 @@ def test_stranger_sees_totals_but_no_partner_from_private_matches(league, play_m
     assert (statistics["totals"]["played"], statistics["bestPartner"]) == (3, None)
 
 
-def test_private_season_is_not_found_for_a_stranger(league, player):
+def test_private_season_is_not_found_for_a_non_member(league, player):
     path = f"/players/{league.admin.id}/statistics"
 
     response = player.get(path, params={"seasonId": league.season_id})

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from remontada.accounts.deletion import delete_account
 from remontada.auth.dependencies import Caller
-from remontada.auth.identities import revoke_refresh_tokens
+from remontada.auth.refresh_tokens import revoke_refresh_tokens
 from remontada.auth.sessions import verify_session
 
 router = APIRouter(tags=["accounts"])

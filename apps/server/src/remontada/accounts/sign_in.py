@@ -2,8 +2,9 @@ from sqlalchemy.orm import Session
 
 from remontada.accounts.profile import build_own_player
 from remontada.accounts.schemas import TIME_ZONES, CreateSessionRequest, SignedInSession
-from remontada.auth.identities import attach_refresh_token, consume_nonce, lock_identity
+from remontada.auth.identities import consume_nonce, lock_identity
 from remontada.auth.models import Identity
+from remontada.auth.refresh_tokens import attach_refresh_token
 from remontada.auth.sessions import revoke_session, start_session
 from remontada.auth.tokens import SessionClaims, encode_session_token
 from remontada.core.localization import Locale

@@ -9,7 +9,8 @@ from fastapi.responses import RedirectResponse
 from pydantic import BaseModel, Field
 
 from remontada.auth.dependencies import AnonymousCaller, Visitor
-from remontada.auth.identities import count_sign_in_attempt, hold_refresh_token
+from remontada.auth.identities import count_sign_in_attempt
+from remontada.auth.refresh_tokens import store_pending_refresh_token
 from remontada.core.rate_limits import RateLimitedError
 from remontada.gateways.protocols import (
     GatewayRejectedError,
@@ -47,7 +48,7 @@ def exchange_authorization(
 
     if provider == IdentityProvider.APPLE and tokens.refresh_token:
         with visitor.session_factory.begin() as session:
-            hold_refresh_token(
+            store_pending_refresh_token(
                 session,
                 visitor.settings,
                 id_token=tokens.id_token,

@@ -49,7 +49,7 @@ def filter_member_ids(
     return set(session.scalars(_FILTERED_MEMBER_IDS_QUERY, parameters))
 
 
-def filter_league_mate_ids(
+def filter_shared_league_ids(
     session: Session, *, player_id: UUID, candidate_ids: Collection[UUID]
 ) -> set[UUID]:
     """The `candidate_ids` that share a league with `player_id`. Guests are included."""

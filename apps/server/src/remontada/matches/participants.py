@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from remontada.core.statements import build_ids_filter
 from remontada.friendships.queries import filter_blocked_ids, filter_friend_ids
-from remontada.leagues.memberships import filter_league_mate_ids, filter_member_ids
+from remontada.leagues.memberships import filter_member_ids, filter_shared_league_ids
 from remontada.matches.errors import PlayerNotEligibleError, PlayerNotMemberError
 from remontada.players.models import Player, PlayerKind
 
@@ -28,13 +28,13 @@ def check_league_players(
 def check_friendly_players(
     session: Session, *, player_id: UUID, other_ids: Collection[UUID]
 ) -> None:
-    """Require accounts that are friends or league mates of `player_id`, with no block between them.
+    """Require unblocked accounts that are friends of `player_id` or share a league with them.
 
     Every refusal has the same error, so that a block is not revealed.
     """
     account_ids = filter_player_ids(session, other_ids, kind=PlayerKind.ACCOUNT)
     known_ids = filter_friend_ids(session, player_id=player_id, candidate_ids=account_ids)
-    known_ids |= filter_league_mate_ids(session, player_id=player_id, candidate_ids=account_ids)
+    known_ids |= filter_shared_league_ids(session, player_id=player_id, candidate_ids=account_ids)
     known_ids -= filter_blocked_ids(session, player_id=player_id, candidate_ids=account_ids)
     if not known_ids.issuperset(other_ids):
         raise PlayerNotEligibleError

@@ -47,7 +47,7 @@ _VIEWER_DELTA = (
     .scalar_subquery()
 )
 
-_SURROUNDINGS_QUERY = (
+_RELATED_ROWS_QUERY = (
     select(Match.id, League, Season, Club, build_member_filter(League.id, VIEWER_ID), _VIEWER_DELTA)
     .select_from(Match)
     .outerjoin(League, and_(League.id == Match.league_id, build_league_visible_filter(VIEWER_ID)))
@@ -75,7 +75,7 @@ class _LineupEntry(NamedTuple):
     response: InvitationResponse
 
 
-class _Surroundings(NamedTuple):
+class _RelatedRows(NamedTuple):
     # None also when the viewer may not see the league.
     league: League | None
     season: Season | None
@@ -121,9 +121,9 @@ def _build_views(
         return []
     session, viewer_id = context.session, context.player_id
     parameters = {"match_ids": [match.id for match in matches], "viewer_id": viewer_id}
-    surroundings_by_id = {
-        row[0]: _Surroundings._make(row[1:])
-        for row in session.execute(_SURROUNDINGS_QUERY, parameters)
+    related_rows_by_id = {
+        row[0]: _RelatedRows._make(row[1:])
+        for row in session.execute(_RELATED_ROWS_QUERY, parameters)
     }
     lineups: dict[UUID, list[_LineupEntry]] = defaultdict(list)
     players: dict[UUID, PlayerSummary] = {}
@@ -139,8 +139,8 @@ def _build_views(
 
     views = []
     for match in matches:
-        surroundings = surroundings_by_id[match.id]
-        league, season = surroundings.league, surroundings.season
+        related_rows = related_rows_by_id[match.id]
+        league, season = related_rows.league, related_rows.season
         access = MatchAccess(
             match=match,
             lineup=lineups[match.id],
@@ -148,15 +148,15 @@ def _build_views(
             is_league_admin=league is not None and league.admin_id == viewer_id,
             is_season_closed=season is not None and season.status is SeasonStatus.CLOSED,
         )
-        views.append((_build_view(access, surroundings, players), access))
+        views.append((_build_view(access, related_rows, players), access))
     return views
 
 
 def _build_view(
-    access: MatchAccess, surroundings: _Surroundings, players: Mapping[UUID, PlayerSummary]
+    access: MatchAccess, related_rows: _RelatedRows, players: Mapping[UUID, PlayerSummary]
 ) -> MatchView:
     match = access.match
-    league, season, club = surroundings.league, surroundings.season, surroundings.club
+    league, season, club = related_rows.league, related_rows.season, related_rows.club
     playing = [row for row in access.lineup if row.response is not InvitationResponse.DECLINED]
     may_read_reason = access.is_playing or access.is_league_admin
     return MatchView(
@@ -182,9 +182,9 @@ def _build_view(
         is_auto_confirmed=match.is_auto_confirmed,
         is_imported=match.import_id is not None,
         counted_scopes=[RatingScope(scope) for scope in match.counted_scopes],
-        viewer_delta=surroundings.viewer_delta,
+        viewer_delta=related_rows.viewer_delta,
         schedule=_build_schedule(access, players),
-        actions=list_actions(access, is_league_member=surroundings.is_league_member),
+        actions=list_actions(access, is_league_member=related_rows.is_league_member),
     )
 
 

@@ -128,9 +128,9 @@ def _pop_ordinal(tokens: list[Term | int], term: Term, *, is_ordinal_first: bool
     """Remove and return the ordinal beside `term`: "Set 2", or "2nd set" if it comes first."""
     if term not in tokens:
         return None
-    neighbour_index = tokens.index(term) + (-1 if is_ordinal_first else 1)
-    neighbour = tokens[neighbour_index] if 0 <= neighbour_index < len(tokens) else None
-    if not isinstance(neighbour, int):
+    adjacent_index = tokens.index(term) + (-1 if is_ordinal_first else 1)
+    adjacent_token = tokens[adjacent_index] if 0 <= adjacent_index < len(tokens) else None
+    if not isinstance(adjacent_token, int):
         return None
-    del tokens[neighbour_index]
-    return neighbour
+    del tokens[adjacent_index]
+    return adjacent_token
