@@ -1,11 +1,15 @@
 from datetime import timedelta
 from functools import partial
+from uuid import UUID
 
 import pytest
 
 from remontada.core.clock import get_current_time
+from remontada.matches.models import Match
+from remontada.notifications.service import resolve_notifications
+from remontada.scheduling.lineup import propagate_schedule_change
 from tests.support.clock import advance_time
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import commit_during_request, run_concurrently
 from tests.support.matches import get_match
 from tests.support.players import read_json
 from tests.support.responses import get_error, list_all_items
@@ -186,3 +190,18 @@ def test_refused_update_changes_nothing(league, match, player):
     update_schedule(bruno, match, [bruno, player], scheduledAt=build_later_time())
 
     assert get_match(bruno, match) == match
+
+
+def test_block_does_not_deadlock_with_a_change_to_the_match(league, session_factory):
+    ana, bruno = league.members[:2]
+    match_id = UUID(schedule_match([ana, bruno])["id"])
+
+    with session_factory() as session:
+        resolve_notifications(session, match_id=match_id)
+        response = commit_during_request(
+            session,
+            lambda: bruno.put(f"/blocks/{ana.id}"),
+            lambda: propagate_schedule_change(session, session.get_one(Match, match_id)),
+        )
+
+    assert response.status_code == 204

@@ -31,7 +31,7 @@ def run_concurrently(*actions):
         return list(executor.map(run_action, actions))
 
 
-def commit_during_request(session, send_request):
+def commit_during_request(session, send_request, before_commit=lambda: None):
     """Commit `session` once the request waits for one of its locks, and return the response."""
     with ThreadPoolExecutor(1) as executor:
         response = executor.submit(send_request)
@@ -40,6 +40,7 @@ def commit_during_request(session, send_request):
                 lambda: response.done() or session.scalar(BLOCKED_BACKEND_QUERY),
                 "the request waits for a lock",
             )
+            before_commit()
         finally:
             session.commit()
         return response.result()

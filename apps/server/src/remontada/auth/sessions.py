@@ -57,6 +57,15 @@ def revoke_session(session: Session, session_id: UUID) -> None:
         raise InvalidSessionError
 
 
-def revoke_player_sessions(session: Session, player_id: UUID) -> None:
+def lock_player_sessions(session: Session, player_id: UUID) -> None:
     """Wait for the player's writes in progress. Call this before taking a lock that they need."""
+    session.execute(
+        select(AuthSession.id)
+        .where(AuthSession.player_id == player_id)
+        .order_by(AuthSession.id)
+        .with_for_update()
+    )
+
+
+def revoke_player_sessions(session: Session, player_id: UUID) -> None:
     session.execute(delete(AuthSession).where(AuthSession.player_id == player_id))

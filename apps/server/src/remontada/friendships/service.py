@@ -61,14 +61,15 @@ def remove_friendship(session: Session, *, player_id: UUID, other_id: UUID) -> N
 
 
 def block_player(session: Session, *, player_id: UUID, other_id: UUID) -> None:
-    remove_friendship(session, player_id=player_id, other_id=other_id)
-    session.merge(Block(blocker_id=player_id, blocked_id=other_id))
+    # A change to a scheduled match also locks its notifications before its players.
     resolve_notifications(
         session,
         kinds=[NotificationKind.MATCH_INVITATION],
         recipient_ids=[player_id],
         actor_id=other_id,
     )
+    remove_friendship(session, player_id=player_id, other_id=other_id)
+    session.merge(Block(blocker_id=player_id, blocked_id=other_id))
 
 
 def unblock_player(session: Session, *, player_id: UUID, other_id: UUID) -> None:
