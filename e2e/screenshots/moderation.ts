@@ -17,7 +17,10 @@ defineScenario("report a club", async ({ openPhone, t, capture }) => {
   await expect(page.getByText("Club La Ribera")).toBeVisible();
   await capture(page, "club-picker");
 
-  await pressButton(page, t("moderation.report.actionFor", { name: "Club La Ribera" }));
+  await pressButton(page, t("moderation.report.action.club"));
+  await capture(page, "choose-club");
+
+  await page.getByText("Club La Ribera").click();
   await page.getByRole("radio", { name: t("moderation.report.reasons.spam") }).click();
   await capture(page, "club");
 });

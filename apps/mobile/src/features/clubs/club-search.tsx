@@ -7,7 +7,6 @@ import { useTranslation } from "react-i18next";
 
 import { PaginatedList } from "../../components/paginated-list";
 import { useDebouncedValue } from "../../hooks/use-debounced-value";
-import { ReportButton } from "../moderation/report-controls";
 import { useClubSearch } from "./use-clubs";
 
 interface ClubSearchProps {
@@ -34,7 +33,6 @@ export function ClubSearch({
         leading={<IconTile icon={MapPin} size={38} />}
         title={club.name}
         subtitle={`${club.city} · ${club.country}`}
-        actions={<ReportButton subject={{ type: "club", id: club.id, name: club.name }} />}
         onPress={() => onSelect(club)}
       />
     );

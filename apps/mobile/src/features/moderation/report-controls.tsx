@@ -28,11 +28,10 @@ export function ReportRow({ subject }: ReportControlProps): ReactElement {
   );
 }
 
-/** An icon button for a header or a list row that opens the report sheet. */
+/** An icon button for a header that opens the report sheet. */
 export function ReportButton({ subject }: ReportControlProps): ReactElement {
   const { t } = useTranslation();
-  // Null until the first press: every row of a long list would otherwise mount a form.
-  const [isOpen, setIsOpen] = useState<boolean | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
 
   return (
     <>
@@ -42,9 +41,7 @@ export function ReportButton({ subject }: ReportControlProps): ReactElement {
         label={t("moderation.report.actionFor", { name: subject.name })}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen !== null && (
-        <ReportSheet subject={subject} isOpen={isOpen} onClose={() => setIsOpen(false)} />
-      )}
+      <ReportSheet subject={subject} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

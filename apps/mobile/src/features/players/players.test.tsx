@@ -326,7 +326,9 @@ describe("reporting", () => {
     await renderApp("/profile/edit");
     await pressButton(/Home club/);
 
-    await pressButton("Report Pádel Norte");
+    await pressButton("Report club");
+    await pressButton("Pádel Norte");
+    await advanceTime(500);
     await sendReport("Spam");
 
     expect(apiMock.getRequests("createReport")).toMatchObject([

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { FlatList } from "react-native";
 
 import {
@@ -26,6 +26,10 @@ async function renderChart(deltas: number[]) {
   fireEvent(chart, "layout", { nativeEvent: { layout: { width: CHART_WIDTH } } });
   await advanceTime(1000);
   return chart;
+}
+
+function selectFriendsAudience() {
+  fireEvent.press(within(screen.getByLabelText("Players to rank")).getByText("Friends"));
 }
 
 describe("the rating series", () => {
@@ -118,7 +122,7 @@ describe("Rankings", () => {
   it("filters by audience and category", async () => {
     await renderApp("/rankings");
 
-    fireEvent.press(screen.getByRole("tab", { name: "Friends" }));
+    selectFriendsAudience();
     fireEvent.press(screen.getByRole("radio", { name: "Mixed" }));
     await advanceTime(1);
 
@@ -169,7 +173,7 @@ describe("Rankings", () => {
   it("sends a player with no friends to the Friends tab", async () => {
     apiMock.respond("listRankings", buildRankings([LUCIA]));
     await renderApp("/rankings");
-    fireEvent.press(screen.getByRole("tab", { name: "Friends" }));
+    selectFriendsAudience();
 
     fireEvent.press(await screen.findByText("Find friends"));
 

@@ -1,6 +1,7 @@
 export const moderation = {
   report: {
     action: { player: "Report player", league: "Report league", club: "Report club" },
+    chooseClub: "Choose the club to report",
     actionFor: "Report {{name}}",
     message: "Tell us what’s wrong with “{{name}}”. Only the Remontada team sees your report.",
     reason: "Reason",
