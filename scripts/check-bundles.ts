@@ -8,13 +8,7 @@ const MAX_BUNDLE_BYTES = 9_000_000;
 const OUTPUT_DIRECTORY = path.resolve(".output/bundles");
 const DEVELOPMENT_MODULE_PATTERN = /^\/?(dev|e2e|apps\/mobile\/src\/testing)\//;
 /** A second copy of one of these has its own React context, which fails only on a phone. */
-const SINGLETON_PACKAGES = [
-  "react",
-  "react-native",
-  "@tamagui/web",
-  "@tamagui/portal",
-  "@tanstack/react-query",
-];
+const SINGLETON_PACKAGES = ["react", "react-native", "@tamagui/web", "@tanstack/react-query"];
 
 function listPackageCopies(modulePaths: string[], packageName: string): string[] {
   const marker = `node_modules/${packageName}/`;

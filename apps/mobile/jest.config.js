@@ -1,13 +1,7 @@
 const { getAndroidPreset, getIOSPreset } = require("jest-expo/config/getPlatformPreset");
 
 /** Packages that publish ES modules or JSX, in addition to those that jest-expo transforms. */
-const UNTRANSPILED_PACKAGES = [
-  "@notifee",
-  "@tamagui",
-  "tamagui",
-  "lucide-react-native",
-  "gifted-charts-core",
-];
+const UNTRANSPILED_PACKAGES = ["@notifee", "@tamagui", "lucide-react-native", "gifted-charts-core"];
 
 function createProject(displayName, { watchPlugins: _watchPlugins, ...preset }) {
   const [nodeModulesPattern, ...otherIgnorePatterns] = preset.transformIgnorePatterns;

@@ -1,4 +1,5 @@
-export { Theme, useThemeName, XStack, YStack } from "tamagui";
+export { Theme, useThemeName } from "@tamagui/core";
+export { XStack, YStack } from "@tamagui/stacks";
 
 export { Button, type ButtonProps } from "./controls/button";
 export { Chip, ChipGroup } from "./controls/chip";

@@ -1,5 +1,5 @@
+import { TamaguiProvider } from "@tamagui/core";
 import { type ReactElement, type ReactNode, useMemo } from "react";
-import { TamaguiProvider } from "tamagui";
 
 import { RootToastHost } from "./overlays/toast-host";
 import type { ColorScheme } from "./theme/colors";

@@ -1,6 +1,6 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { ActivityIndicator, type ViewStyle } from "react-native";
-import { XStack } from "tamagui";
 
 import { Icon, type IconComponent } from "../primitives/icon";
 import { Text } from "../primitives/text";

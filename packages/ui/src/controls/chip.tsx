@@ -1,7 +1,7 @@
+import { XStack } from "@tamagui/stacks";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { XStack } from "tamagui";
 
 import { Icon, type IconComponent } from "../primitives/icon";
 import { Text } from "../primitives/text";

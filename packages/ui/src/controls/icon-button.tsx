@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
-import { YStack } from "tamagui";
 
 import { CountBadge } from "../display/count-badge";
 import { Icon, type IconComponent } from "../primitives/icon";

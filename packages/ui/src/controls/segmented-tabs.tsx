@@ -1,6 +1,6 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { XStack, YStack } from "tamagui";
 
 import { CountBadge } from "../display/count-badge";
 import { Text } from "../primitives/text";

@@ -1,7 +1,7 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { XStack, YStack } from "tamagui";
 
 import { Text } from "../primitives/text";
 import { avatarColors, type ColorName } from "../theme/colors";

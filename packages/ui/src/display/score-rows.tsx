@@ -1,5 +1,5 @@
+import { XStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
-import { XStack } from "tamagui";
 
 import { SpokenSummary } from "../primitives/spoken-summary";
 import { Text } from "../primitives/text";

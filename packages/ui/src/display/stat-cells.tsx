@@ -1,5 +1,5 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
-import { XStack, YStack } from "tamagui";
 
 import { SpokenSummary } from "../primitives/spoken-summary";
 import { Text } from "../primitives/text";

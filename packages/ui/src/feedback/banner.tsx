@@ -1,6 +1,6 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import Info from "lucide-react-native/icons/info";
 import type { ReactElement } from "react";
-import { XStack, YStack } from "tamagui";
 
 import { TextLink } from "../controls/text-link";
 import { Icon, type IconComponent } from "../primitives/icon";

@@ -1,6 +1,6 @@
+import { YStack } from "@tamagui/stacks";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactElement, ReactNode } from "react";
-import { YStack } from "tamagui";
 
 import { Button } from "../controls/button";
 import { IconTile } from "../display/tiles";

@@ -1,3 +1,5 @@
+import { styled } from "@tamagui/core";
+import { XStack, YStack } from "@tamagui/stacks";
 import { type ReactElement, type ReactNode, useEffect } from "react";
 import Animated, {
   cancelAnimation,
@@ -7,7 +9,6 @@ import Animated, {
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
-import { styled, XStack, YStack } from "tamagui";
 
 import { ListGroup } from "../lists/list-group";
 import { durations, spacing } from "../theme/metrics";

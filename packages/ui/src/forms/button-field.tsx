@@ -1,7 +1,7 @@
+import { XStack } from "@tamagui/stacks";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
-import { XStack } from "tamagui";
 
 import { Icon, type IconComponent } from "../primitives/icon";
 import { Text } from "../primitives/text";

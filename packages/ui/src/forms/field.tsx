@@ -1,6 +1,7 @@
+import { styled } from "@tamagui/core";
+import { XStack, YStack } from "@tamagui/stacks";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactElement, ReactNode } from "react";
-import { styled, XStack, YStack } from "tamagui";
 
 import { Icon } from "../primitives/icon";
 import { Text } from "../primitives/text";

@@ -1,6 +1,6 @@
+import { useThemeName } from "@tamagui/core";
 import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { useThemeName } from "tamagui";
 
 import { Icon, type IconComponent } from "../primitives/icon";
 import { fontFamilies } from "../theme/fonts";

@@ -1,5 +1,6 @@
+import { type GetProps, styled } from "@tamagui/core";
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement } from "react";
-import { type GetProps, styled, YStack } from "tamagui";
 
 import { CourtLines, type CourtLinesVariant } from "../illustrations/court-lines";
 

@@ -1,7 +1,7 @@
+import { XStack } from "@tamagui/stacks";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
-import { XStack } from "tamagui";
 
 import { IconButton } from "../controls/icon-button";
 import { TextLink } from "../controls/text-link";

@@ -1,7 +1,7 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { YStack } from "tamagui";
 
 import type { ColorName } from "../theme/colors";
 import { useColors } from "../theme/use-colors";

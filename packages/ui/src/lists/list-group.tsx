@@ -1,5 +1,5 @@
+import { YStack } from "@tamagui/stacks";
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from "react";
-import { YStack } from "tamagui";
 
 import { Card, Divider } from "../layout/card";
 import { radii } from "../theme/metrics";

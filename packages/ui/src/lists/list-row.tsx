@@ -1,6 +1,6 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
-import { XStack, YStack } from "tamagui";
 
 import { Icon, type IconComponent } from "../primitives/icon";
 import { SpokenSummary } from "../primitives/spoken-summary";

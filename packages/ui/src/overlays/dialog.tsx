@@ -1,7 +1,7 @@
+import { YStack } from "@tamagui/stacks";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { YStack } from "tamagui";
 
 import { IconTile } from "../display/tiles";
 import { Card } from "../layout/card";

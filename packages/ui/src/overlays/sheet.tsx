@@ -1,3 +1,4 @@
+import { XStack, YStack } from "@tamagui/stacks";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { PanResponder, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
@@ -7,7 +8,6 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
-import { XStack, YStack } from "tamagui";
 
 import { IconButton } from "../controls/icon-button";
 import { useBottomPadding } from "../layout/use-bottom-padding";

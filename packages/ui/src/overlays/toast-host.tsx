@@ -1,3 +1,4 @@
+import { XStack } from "@tamagui/stacks";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
@@ -5,7 +6,6 @@ import { type ReactElement, useEffect, useId } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { XStack } from "tamagui";
 
 import { IconTile } from "../display/tiles";
 import { Text } from "../primitives/text";

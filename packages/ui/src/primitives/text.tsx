@@ -1,5 +1,5 @@
+import { type GetProps, Text as TamaguiText } from "@tamagui/core";
 import type { ReactElement } from "react";
-import { type GetProps, Text as TamaguiText } from "tamagui";
 
 const MAX_FONT_SCALE = 1.6;
 

@@ -1,4 +1,4 @@
-import { createFont, createTamagui, createTokens } from "tamagui";
+import { createFont, createTamagui, createTokens } from "@tamagui/core";
 
 import { colorsByScheme } from "./colors";
 import { fontFamilies } from "./fonts";
@@ -29,6 +29,6 @@ export const tamaguiConfig = createTamagui({
 
 type AppTamaguiConfig = typeof tamaguiConfig;
 
-declare module "tamagui" {
+declare module "@tamagui/core" {
   interface TamaguiCustomConfig extends AppTamaguiConfig {}
 }
