@@ -1,9 +1,10 @@
 import { formatSignedNumber } from "@remontada/ui";
 
+import { i18n } from "../i18n";
 import { getFormatters } from "./formatters";
 import { getLevelNameKey } from "./levels";
 import { createNameSchema } from "./name-schema";
-import { formatTeamName } from "./names";
+import { formatTeamName, joinNames } from "./names";
 
 const english = getFormatters("en");
 const spanish = getFormatters("es");
@@ -68,4 +69,23 @@ it.each([
   ["a control character", "Lu\u0000cía", false],
 ])("validates a name of %s", (_description, name, expected) => {
   expect(createNameSchema(2, 30, "profileForm.nameLength").safeParse(name).success).toBe(expected);
+});
+
+it.each([
+  ["es", "and", "Marco", "Ana y Marco"],
+  ["es", "and", "Inés", "Ana e Inés"],
+  ["es", "and", "Íñigo", "Ana e Íñigo"],
+  ["es", "and", "Hilario", "Ana e Hilario"],
+  ["es", "and", "Iago", "Ana y Iago"],
+  ["es", "or", "Inés", "Ana o Inés"],
+  ["es", "or", "Óscar", "Ana u Óscar"],
+  ["es", "or", "Horacio", "Ana u Horacio"],
+  ["en", "and", "Inés", "Ana and Inés"],
+  ["en", "or", "Óscar", "Ana or Óscar"],
+] as const)("chooses the %s form of '%s' before %s", (locale, conjunction, name, expected) => {
+  expect(joinNames(i18n.getFixedT(locale), ["Ana", name], conjunction)).toBe(expected);
+});
+
+it("joins a single name without a conjunction", () => {
+  expect(joinNames(i18n.getFixedT("es"), ["Ana"], "or")).toBe("Ana");
 });

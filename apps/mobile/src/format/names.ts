@@ -1,3 +1,5 @@
+import type { TFunction } from "i18next";
+
 interface NamedPlayer {
   displayName: string;
   kind?: string;
@@ -15,4 +17,25 @@ export function getShortName(player: NamedPlayer): string {
 /** "Lucía / Marco" */
 export function formatTeamName(players: readonly NamedPlayer[]): string {
   return players.map(getShortName).join(" / ");
+}
+
+// Spanish writes "y" as "e" before the vowel /i/ (Inés, Hilario, but not Iago), and "o" as "u"
+// before /o/. Hermes has no Intl.ListFormat.
+const CONJUNCTION_VARIANTS = {
+  and: { namePattern: /^h?[ií](?![aeoáéó])/i, key: "andBeforeI" },
+  or: { namePattern: /^h?[oó]/i, key: "orBeforeO" },
+} as const;
+
+/** Joins the one or two names of a team: "Lucía e Inés", "Marco u Óscar". */
+export function joinNames(
+  t: TFunction,
+  [first = "", second]: readonly string[],
+  conjunction: "and" | "or",
+): string {
+  if (second === undefined) {
+    return first;
+  }
+  const variant = CONJUNCTION_VARIANTS[conjunction];
+  const key = variant.namePattern.test(second) ? variant.key : conjunction;
+  return `${first} ${t(`common.conjunctions.${key}`)} ${second}`;
 }

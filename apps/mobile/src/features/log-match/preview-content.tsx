@@ -14,7 +14,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getShortName } from "../../format/names";
+import { getShortName, joinNames } from "../../format/names";
 import { useFormatters } from "../../hooks/use-formatters";
 import { formatSets, getWinner } from "../matches/match-score";
 import { getScopeLabel } from "../matches/scope-labels";
@@ -31,9 +31,7 @@ export function PreviewContent({ review }: { review: ReviewedResult }): ReactEle
   const { teamA, teamB, sets } = review.result;
   const rating =
     preview.ratingScopes.find(({ scope }) => scope === selectedScope) ?? preview.ratingScopes[0];
-  const [first, second] = teamB.filter(({ kind }) => kind === "account").map(getShortName);
-  const confirmationKey =
-    second === undefined ? "logMatch.preview.confirmationByOne" : "logMatch.preview.confirmation";
+  const confirmerNames = teamB.filter(({ kind }) => kind === "account").map(getShortName);
   const scopeOptions = preview.ratingScopes.map(({ scope }) => ({
     value: scope,
     label: (scope === "season" && review.seasonName) || getScopeLabel(t, scope, preview.category),
@@ -84,7 +82,7 @@ export function PreviewContent({ review }: { review: ReviewedResult }): ReactEle
             message={
               preview.confirmsImmediately
                 ? t("logMatch.preview.immediate")
-                : t(confirmationKey, { first, second })
+                : t("logMatch.preview.confirmation", { names: joinNames(t, confirmerNames, "or") })
             }
           />
         </>

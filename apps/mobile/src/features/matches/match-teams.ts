@@ -1,6 +1,7 @@
 import type { MatchDetail, PlayerSummary, ScopeRating, SetScore } from "@remontada/api-client";
 import type { TFunction } from "i18next";
 
+import { joinNames } from "../../format/names";
 import { formatSets, getWinner, type TeamSide } from "./match-score";
 
 /** What a stored match and a result that is still on the phone have in common. */
@@ -42,8 +43,8 @@ export function getSideWinChance(rating: ScopeRating, side: TeamSide): number {
 export function formatResultSummary(t: TFunction, result: TeamResult): string {
   const winner = getWinner(result.sets) ?? "A";
   const formatTeam = (side: TeamSide): string => {
-    const [first, second] = getTeam(result, side).map((player) => player.displayName);
-    return t("matches.team", { first, second });
+    const names = getTeam(result, side).map((player) => player.displayName);
+    return joinNames(t, names, "and");
   };
   return t("matches.summary", {
     winners: formatTeam(winner),

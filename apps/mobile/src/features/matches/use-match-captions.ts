@@ -1,7 +1,7 @@
 import type { MatchView } from "@remontada/api-client";
 import { useTranslation } from "react-i18next";
 
-import { getShortName } from "../../format/names";
+import { getShortName, joinNames } from "../../format/names";
 import { useCurrentTime } from "../../hooks/use-current-time";
 import { useFormatters } from "../../hooks/use-formatters";
 import { findPlayerSide, getOppositeSide, getTeam } from "./match-teams";
@@ -27,19 +27,20 @@ export function useMatchCaptions(match: MatchView): MatchCaptions {
 
   // The job runs each minute, and a cached match can be older than its deadline.
   const isDue = Date.parse(match.autoConfirmsAt) - now.getTime() < 60_000;
-  const [first, second] = getTeam(
+  const confirmerNames = getTeam(
     match,
     getOppositeSide(findPlayerSide(match, match.loggedBy?.id) ?? "A"),
   )
     .filter((player) => player.kind === "account")
     .map(getShortName);
-  const isWaiting = first !== undefined && !match.actions.includes("confirm");
-  const waitingKey = second === undefined ? "matches.waitingForOne" : "matches.waitingFor";
+  const isWaiting = confirmerNames.length > 0 && !match.actions.includes("confirm");
   return {
     contextName,
     deadline: isDue
       ? t("matches.autoConfirmsSoon")
       : t("matches.autoConfirms", { time: formatRelativeTime(match.autoConfirmsAt) }),
-    waitingFor: isWaiting ? t(waitingKey, { first, second }) : null,
+    waitingFor: isWaiting
+      ? t("matches.waitingFor", { names: joinNames(t, confirmerNames, "or") })
+      : null,
   };
 }

@@ -33,6 +33,7 @@ export const common = {
     competition: "Competition",
     professional: "Professional",
   },
+  conjunctions: { and: "and", andBeforeI: "and", or: "or", orBeforeO: "or" },
   time: {
     today: "Today",
     tomorrow: "Tomorrow",

@@ -127,7 +127,7 @@ export const imports = {
     title: "Import into",
     activeHint: "Adds to the current standings",
     past: "A new past season",
-    pastHint: "Closed, with its own standings",
+    pastHint: "Ended, with its own standings",
     name: "Season name",
     defaultName: "Earlier results",
   },

@@ -47,9 +47,7 @@ export const logMatch = {
     estimate: "Estimate",
     estimateNote: "Based on the ratings saved on this phone.",
     change: "{{name}}: from {{before}} to {{after}}, {{delta}}",
-    confirmation:
-      "Ratings change when {{first}} or {{second}} confirms, or automatically after 72 hours.",
-    confirmationByOne: "Ratings change when {{first}} confirms, or automatically after 72 hours.",
+    confirmation: "Ratings change when {{names}} confirms, or automatically after 72 hours.",
     immediate:
       "Both opponents are guests, so this result is confirmed at once and counts for the season only.",
     save: "Save result",

@@ -11,11 +11,9 @@ export const matches = {
   },
   autoConfirms: "Auto-confirms {{time}}",
   autoConfirmsSoon: "Auto-confirms soon",
-  waitingFor: "Waiting for {{first}} or {{second}}",
-  waitingForOne: "Waiting for {{first}}",
+  waitingFor: "Waiting for {{names}}",
   leagueMatch: "League match",
   beat: "beat",
-  team: "{{first}} and {{second}}",
   summary: "{{winners}} beat {{losers}}, {{score}}",
   ratingChange: "Rating change {{delta}}",
   actions: {
@@ -80,7 +78,7 @@ export const matches = {
   explanation: {
     title: "Why {{delta}}?",
     teamRatings: "Team ratings",
-    versus: "{{first}} v {{second}}",
+    versus: "{{first}} vs {{second}}",
     winChance: "Win chance",
     margin_one: "{{count}}-game margin",
     margin_other: "{{count}}-game margin",

@@ -19,9 +19,9 @@ const kinds: Record<NotificationKind, string> = {
   league_approved: "Your request to join was approved",
   admin_transferred: "You’re now the league’s admin",
   season_started: "A new season has started",
-  guest_claim_requested: "{{actor}} asked to take over a guest’s results",
+  guest_claim_requested: "{{actor}} asked for a guest’s results",
   guest_claim_approved: "Your results as a guest are now yours",
-  guest_claim_rejected: "Your request for a guest’s results was declined",
+  guest_claim_rejected: "Your request for a guest’s results was rejected",
 };
 
 export const notifications = {

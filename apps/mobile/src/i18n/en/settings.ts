@@ -17,7 +17,7 @@ export const settings = {
     minutes1440: "1 day before",
   },
   email: "Email",
-  emailHint: "Results and invitations you haven’t seen",
+  emailHint: "Match updates you haven’t seen",
   privacy: "Privacy",
   exportData: "Export my data",
   about: "About",

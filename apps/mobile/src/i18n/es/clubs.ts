@@ -3,7 +3,7 @@ import type { clubs as english } from "../en/clubs";
 export const clubs: typeof english = {
   pickerTitle: "Elige un club",
   placeholder: "Elige un club (opcional)",
-  search: "Busca por nombre o ciudad",
+  search: "Buscar por nombre o ciudad",
   none: "Sin club",
   noResults: "No encontramos ese club",
   noResultsHint: "Añádelo y tu grupo también lo encontrará.",

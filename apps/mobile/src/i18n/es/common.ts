@@ -35,6 +35,7 @@ export const common: typeof english = {
     competition: "Competición",
     professional: "Profesional",
   },
+  conjunctions: { and: "y", andBeforeI: "e", or: "o", orBeforeO: "u" },
   time: {
     today: "Hoy",
     tomorrow: "Mañana",

@@ -31,7 +31,7 @@ export const friends: typeof english = {
   emptyTitle: "Encuentra a tu gente de pádel",
   emptyMessage: "Añade a quienes juegan contigo para comparar puntuaciones y registrar amistosos.",
   emptyAction: "Buscar jugadores",
-  noResultsTitle: "No hay resultados",
+  noResultsTitle: "No encontramos jugadores",
   noResultsMessage:
     "Nadie coincide con «{{query}}». Revisa cómo se escribe o prueba solo con el nombre.",
   loadError: "No hemos podido cargar tus amigos",

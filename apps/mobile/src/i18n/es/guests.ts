@@ -10,8 +10,8 @@ export const guests: typeof english = {
   matchCount_one: "{{count}} partido",
   matchCount_other: "{{count}} partidos",
   emptyTitle: "Aún no hay invitados",
-  emptyMemberMessage: "El admin puede añadir a quienes juegan con vosotros sin tener la app.",
-  noResultsTitle: "No hay invitados con ese nombre",
+  emptyMemberMessage: "Quien administra la liga puede añadir a quienes juegan sin la app.",
+  noResultsTitle: "No encontramos invitados",
   noResultsMessage: "Prueba con el nombre de pila o con un apodo.",
   rowHint: {
     admin: "Quienes juegan sin la app",
@@ -21,7 +21,7 @@ export const guests: typeof english = {
     admin:
       "Los invitados juegan sin la app. Elígelos en cualquier partido y, si se unen más tarde, conservarán sus resultados.",
     claimant:
-      "Si estás en esta lista, dilo. Cuando el admin lo apruebe, esos resultados serán tuyos.",
+      "Si estás en esta lista, dilo. Cuando se apruebe tu solicitud, esos resultados serán tuyos.",
     member:
       "Los invitados juegan sin la app. Ya tienes resultados en esta liga, así que no puedes quedarte con los suyos.",
   },
@@ -37,7 +37,7 @@ export const guests: typeof english = {
     title: "¿Quitar a {{name}}?",
     message:
       "Saldrá de la clasificación y de sus partidos programados. Sus resultados anteriores se conservan.",
-    done: "Invitado eliminado",
+    done: "Ya no está en la liga",
   },
   prompt: {
     title: "¿Ya jugabas aquí?",
@@ -49,14 +49,15 @@ export const guests: typeof english = {
   claim: {
     action: "Soy yo",
     title: "¿Eres {{name}}?",
-    message_zero: "Cuando el admin lo apruebe, ocuparás el lugar de este invitado en la liga.",
-    message_one: "Cuando el admin lo apruebe, su partido y su puntuación de temporada serán tuyos.",
+    message_zero: "Cuando se apruebe tu solicitud, ocuparás el lugar de este invitado en la liga.",
+    message_one:
+      "Cuando se apruebe tu solicitud, su partido y su puntuación de temporada serán tuyos.",
     message_other:
-      "Cuando el admin lo apruebe, sus {{count}} partidos y su puntuación de temporada serán tuyos.",
+      "Cuando se apruebe tu solicitud, sus {{count}} partidos y su puntuación de temporada serán tuyos.",
     confirm: "Sí, soy yo",
-    sent: "Solicitud enviada al admin",
-    requested: "Solicitado",
-    pending: "Falta que el admin confirme que eres {{name}}.",
+    sent: "Solicitud enviada",
+    requested: "Pendiente",
+    pending: "Falta que quien administra la liga confirme que eres {{name}}.",
     withdraw: "Retirar",
     withdrawn: "Solicitud retirada",
   },
@@ -64,14 +65,14 @@ export const guests: typeof english = {
     title: "Solicitudes",
     loadError: "No hemos podido cargar las solicitudes",
     notice_one: "{{name}} pide los resultados de un invitado.",
-    notice_other: "{{count}} jugadores piden los resultados de un invitado.",
+    notice_other: "{{count}} personas piden los resultados de un invitado.",
     action: "Revisar",
     statement: "{{name}} dice que es {{guest}}",
     approve: "Aprobar",
     reject: "Rechazar",
     approveTitle: "¿Seguro que {{guest}} es {{name}}?",
     approveMessage:
-      "Los resultados del invitado en todas las temporadas pasarán a {{name}}, y el invitado saldrá de la lista. No se puede deshacer.",
+      "Sus resultados de todas las temporadas pasarán a {{name}} y saldrá de la lista de invitados. No se puede deshacer.",
     approveConfirm: "Pasar los resultados",
     approved: "Los resultados ya son de {{name}}",
     rejected: "Solicitud rechazada",

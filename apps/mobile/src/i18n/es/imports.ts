@@ -7,7 +7,7 @@ export const imports: typeof english = {
   chooseOtherFile: "Elegir otro archivo",
   chooseDate: "Elige una fecha",
   readError: "No hemos podido leer {{fileName}}",
-  adminOnlyTitle: "Solo el admin puede importar",
+  adminOnlyTitle: "Solo quien administra la liga puede importar",
   adminOnlyMessage: "Envía tu hoja de cálculo a {{name}}.",
   matchCount_one: "{{count}} partido",
   matchCount_other: "{{count, number}} partidos",
@@ -28,9 +28,9 @@ export const imports: typeof english = {
     action: "Deshacer",
     title: "¿Deshacer esta importación?",
     active:
-      "Vas a quitar {{matches}} de {{season}}, y su clasificación se recalculará. También se quitan los invitados que añadió, salvo que tengan otros partidos.",
+      "Vas a quitar {{matches}} de «{{season}}», y su clasificación se recalculará. También se quitan los invitados que añadió, salvo que tengan otros partidos.",
     pastSeason:
-      "Vas a eliminar la temporada {{season}}, con {{matches}}. También se quitan los invitados que añadió, salvo que tengan otros partidos.",
+      "Vas a eliminar «{{season}}», con {{matches}}. También se quitan los invitados que añadió, salvo que tengan otros partidos.",
     confirm: "Deshacer importación",
     done: "Importación deshecha",
   },
@@ -51,7 +51,7 @@ export const imports: typeof english = {
     submit_one: "Importar {{count}} partido",
     submit_other: "Importar {{count, number}} partidos",
     scopeNote:
-      "Los partidos importados cuentan para su temporada y sus estadísticas. Las puntuaciones global y de categoría no cambian.",
+      "Los partidos importados cuentan para su temporada y sus estadísticas. La puntuación global y la de categoría no cambian.",
   },
   columns: {
     title: "Columnas",
@@ -120,7 +120,7 @@ export const imports: typeof english = {
     matchesSummary: "Mira cómo los hemos leído",
     matchesNote: "La pareja ganadora va en negrita. Se omiten los partidos que la liga ya tiene.",
     truncatedNote: "Estos son los {{count}} primeros. El resto se lee igual.",
-    refusedTitle: "Filas rechazadas",
+    refusedTitle: "Filas con error",
     refusedSummary_one: "{{count}} fila se quedará fuera",
     refusedSummary_other: "{{count, number}} filas se quedarán fuera",
     refusedNote:
@@ -130,20 +130,20 @@ export const imports: typeof english = {
     title: "Importar en",
     activeHint: "Se suman a la clasificación actual",
     past: "Una temporada pasada",
-    pastHint: "Cerrada, con su propia clasificación",
+    pastHint: "Terminada, con su propia clasificación",
     name: "Nombre de la temporada",
     defaultName: "Resultados anteriores",
   },
   standings: {
     title: "Así queda la clasificación",
-    seeAll: "Ver toda",
+    seeAll: "Ver todo",
     record: "{{played}} PJ · {{won}} PG",
   },
   success: {
     title_one: "{{count}} partido importado",
     title_other: "{{count, number}} partidos importados",
     message:
-      "{{season}} ya está al día. Ahora invita a tu grupo: quien se una podrá buscar su nombre y conservar sus resultados.",
+      "La clasificación de «{{season}}» ya está al día. Ahora invita a tu grupo: quien se una podrá buscar su nombre y conservar sus resultados.",
     standings: "Ver la clasificación",
     restart: "Volver a importaciones",
   },

@@ -1,12 +1,12 @@
 import type { invites as english } from "../en/invites";
 
 export const invites: typeof english = {
-  createdTitle: "{{league}} ya está en marcha",
-  createdMessage: "Empieza {{season}}. Ahora invita a tu grupo.",
-  title: "Invita a jugadores a {{league}}",
+  createdTitle: "«{{league}}» ya está en marcha",
+  createdMessage: "Empieza «{{season}}». Ahora invita a tu grupo.",
+  title: "Invita a tu gente a «{{league}}»",
   message: "Cualquiera con este código puede unirse.",
-  approvalMessage: "Cualquiera con este código puede solicitar unirse, y tú lo apruebas.",
-  adminOnlyTitle: "Solo invita quien administra la liga",
+  approvalMessage: "Cualquiera con este código puede solicitar unirse, y tú decides.",
+  adminOnlyTitle: "Solo quien administra la liga puede invitar",
   adminOnlyMessage: "Pide el código de invitación a {{name}}.",
   qrCode: "Código QR del enlace de invitación",
   codeSummary: "Código de invitación: {{code}}",
@@ -16,7 +16,7 @@ export const invites: typeof english = {
   linkCopied: "Enlace copiado",
   share: "Compartir invitación",
   shareMessage:
-    "Únete a {{league}}, nuestra liga de pádel en Remontada: {{url}}\nCódigo de invitación: {{code}}",
+    "Únete a «{{league}}», nuestra liga de pádel en Remontada: {{url}}\nCódigo de invitación: {{code}}",
   goToLeague: "Ir a la liga",
   email: {
     title: "Invitar por correo",

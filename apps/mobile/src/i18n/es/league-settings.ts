@@ -28,7 +28,7 @@ export const leagueSettings: typeof english = {
     title: "Página de clasificación",
     hint: "Para quien no tiene la app. Cualquiera con el enlace ve los nombres y las puntuaciones.",
     share: "Compartir la página",
-    shareMessage: "Clasificación de {{league}}: {{url}}",
+    shareMessage: "Clasificación de «{{league}}»: {{url}}",
     revokeTitle: "¿Desactivar la página de clasificación?",
     revokeMessage:
       "Su enlace dejará de funcionar para siempre. Si vuelves a activarla, se creará uno nuevo.",
@@ -37,7 +37,7 @@ export const leagueSettings: typeof english = {
   season: {
     title: "Temporada",
     end: "Terminar la temporada",
-    endHint: "Cierra {{season}} y empieza la siguiente",
+    endHint: "Cierra «{{season}}» y empieza la siguiente",
   },
   transfer: {
     title: "Ceder la administración",
@@ -46,18 +46,18 @@ export const leagueSettings: typeof english = {
   },
   leave: {
     action: "Salir de la liga",
-    title: "¿Salir de {{league}}?",
+    title: "¿Salir de «{{league}}»?",
     message:
       "Saldrás de la clasificación y de tus partidos programados. Tus resultados se conservan y, si vuelves, recuperas tu puntuación de la temporada.",
     confirm: "Salir",
-    done: "Has salido de {{league}}",
+    done: "Has salido de «{{league}}»",
   },
   delete: {
     action: "Eliminar liga",
-    title: "¿Eliminar {{league}}?",
+    title: "¿Eliminar «{{league}}»?",
     message:
       "Todos los miembros perderán su clasificación, sus temporadas y sus partidos programados. Los resultados confirmados siguen contando para la puntuación global. No se puede deshacer.",
     confirm: "Eliminar",
-    done: "Se ha eliminado {{league}}",
+    done: "Se ha eliminado «{{league}}»",
   },
 };

@@ -16,7 +16,7 @@ export const leagues: typeof english = {
     add: "Añadir",
     addTitle: "Añadir una liga",
     emptyTitle: "Crea una liga o únete a una",
-    emptyMessage: "Monta una para tu grupo o introduce el código que te han enviado.",
+    emptyMessage: "Monta una para tu grupo o escribe el código que te han enviado.",
     create: "Crear una liga",
     createHint: "Para tu club, tu oficina o tus amigos",
     join: "Unirme con un código",
@@ -47,7 +47,7 @@ export const leagues: typeof english = {
     loadError: "No hemos podido cargar las ligas",
     emptyTitle: "Aún no hay ligas públicas",
     emptyMessage: "Crea la primera para que se unan jugadores de tu zona.",
-    noResultsTitle: "No hemos encontrado ligas",
+    noResultsTitle: "No encontramos ligas",
     noResultsMessage: "Prueba con otro nombre o club, o crea tu propia liga.",
   },
   tabs: {
@@ -84,11 +84,11 @@ export const leagues: typeof english = {
     inviteMessage_other: "Para jugar hacen falta cuatro. Te faltan {{count}} jugadores.",
     inviteAction: "Invitar",
     firstRankTitle: "¡Eres número 1!",
-    firstRankMessage: "Lideras {{season}}. Ahora toca defender el puesto.",
+    firstRankMessage: "Lideras «{{season}}». Ahora toca defender el puesto.",
   },
   results: {
     emptyTitle: "Aún no hay resultados",
-    emptyMessage: "Aquí aparecen todos los partidos registrados en {{season}}.",
+    emptyMessage: "Aquí aparecen todos los partidos registrados en «{{season}}».",
   },
   members: {
     requests: "Solicitudes para unirse",
@@ -102,11 +102,11 @@ export const leagues: typeof english = {
     moreRequests: "Ver más solicitudes",
     manage: "Gestionar a {{name}}",
     makeAdmin: "Ceder la administración",
-    remove: "Expulsar de la liga",
-    removeTitle: "¿Expulsar a {{name}}?",
+    remove: "Quitar de la liga",
+    removeTitle: "¿Quitar a {{name}}?",
     removeMessage:
       "Saldrá de la clasificación y de sus partidos programados. Sus resultados se conservan y necesitará tu aprobación para volver.",
-    removeConfirm: "Expulsar",
+    removeConfirm: "Quitar",
     removed: "Ya no está en la liga",
     transferTitle: "¿Ceder la administración a {{name}}?",
     transferMessage:
@@ -116,7 +116,7 @@ export const leagues: typeof english = {
   membership: {
     join: "Unirme a la liga",
     request: "Solicitar unirme",
-    joined: "Ya formas parte de {{league}}",
+    joined: "Ya formas parte de «{{league}}»",
     requested: "Solicitud enviada",
     pendingMessage: "Tu solicitud está pendiente de aprobación.",
     withdraw: "Retirar la solicitud",

@@ -6,13 +6,13 @@ export const logMatch: typeof english = {
   loadError: "No hemos podido cargar tus jugadores",
   review: "Revisar resultado",
   playersHint: "Toca para cambiar",
-  playersShortHint: "Toca y cambia",
+  playersShortHint: "Toca un nombre",
   addPartner: "Añadir compañero",
   addOpponent: "Añadir rival",
   changePlayer: "Cambiar a {{name}}",
   pickPartner: "¿Con quién jugaste?",
   pickFirstOpponent: "¿Contra quién jugaste?",
-  pickSecondOpponent: "¿Y su pareja?",
+  pickSecondOpponent: "¿Y contra quién más?",
   yourTeam: "tu pareja",
   opponents: "tus rivales",
   set: "Set {{number}}",
@@ -30,14 +30,14 @@ export const logMatch: typeof english = {
   addClub: "Añadir club (opcional)",
   errors: {
     players: "Elige a los cuatro jugadores.",
-    empty: "Anota el resultado de al menos un set.",
+    empty: "Anota el marcador de al menos un set.",
     incomplete: "Al set {{number}} le faltan los juegos de una pareja.",
     unfinished: "{{score}} no es un set válido. Para ganarlo hacen falta 6 juegos.",
     noTwoGameLead: "{{score}} no es un set válido. Tras el 5-5, acaba 7-5 o 7-6.",
     tooManyGames: "{{score}} no es un set válido. Solo se llega a 7 con 7-5 o 7-6.",
     earlySuperTieBreak:
       "{{score}} no es un set válido. Solo el tercero puede ser un súper tie-break.",
-    tiedSets: "Vais un set iguales. Añade el tercero o un súper tie-break.",
+    tiedSets: "Hay empate a un set. Añade el tercero o un súper tie-break.",
     playedAtFuture: "Esa hora aún no ha llegado. Elige cuándo jugasteis.",
     playedAtTooOld: "Puedes registrar partidos de los últimos 90 días.",
     storage:
@@ -52,11 +52,9 @@ export const logMatch: typeof english = {
     estimateNote: "Con las puntuaciones guardadas en este móvil.",
     change: "{{name}}: de {{before}} a {{after}}, {{delta}}",
     confirmation:
-      "La puntuación cambia cuando {{first}} o {{second}} lo confirme, o automáticamente a las 72 horas.",
-    confirmationByOne:
-      "La puntuación cambia cuando {{first}} lo confirme, o automáticamente a las 72 horas.",
+      "La puntuación cambia cuando {{names}} lo confirme, o automáticamente a las 72 horas.",
     immediate:
-      "Los dos rivales son invitados, así que se confirma al momento y solo cuenta para la temporada.",
+      "Has jugado contra dos invitados, así que se confirma al momento y solo cuenta para la temporada.",
     save: "Guardar resultado",
     resubmit: "Reenviar",
   },
@@ -66,7 +64,7 @@ export const logMatch: typeof english = {
   duplicate: {
     title: "¿Ya está registrado?",
     message:
-      "Otro jugador ya ha registrado este partido. Si es el mismo, no hace falta que guardes el tuyo.",
+      "Otra persona ya ha registrado este partido. Si es el mismo, no hace falta que guardes el tuyo.",
     open: "Abrir ese partido",
     saveAnyway: "Es otro partido",
   },

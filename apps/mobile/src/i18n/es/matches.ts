@@ -13,11 +13,9 @@ export const matches: typeof english = {
   },
   autoConfirms: "Se confirma {{time}}",
   autoConfirmsSoon: "Se confirma en breve",
-  waitingFor: "Pendiente de confirmación: {{first}} o {{second}}",
-  waitingForOne: "Pendiente de confirmación: {{first}}",
+  waitingFor: "Pendiente de confirmación: {{names}}",
   leagueMatch: "Partido de liga",
   beat: "ganan a",
-  team: "{{first}} y {{second}}",
   summary: "{{winners}} ganan a {{losers}}, {{score}}",
   ratingChange: "Cambio de puntuación {{delta}}",
   actions: {
@@ -62,7 +60,7 @@ export const matches: typeof english = {
     imported: "Resultado importado. Solo cuenta para la temporada.",
     guestOpponents: "Jugado contra dos invitados. Solo cuenta para la temporada.",
     closedSeason:
-      "{{season}} terminó antes de confirmarse este resultado. Solo cuenta para la puntuación global y la de categoría.",
+      "«{{season}}» terminó antes de confirmarse este resultado. Solo cuenta para la puntuación global y la de categoría.",
     disputeWindow: "Nadie respondió en 72 horas. Puedes impugnarlo durante los 14 días siguientes.",
   },
   credits: {
@@ -93,7 +91,7 @@ export const matches: typeof english = {
     won: "¡Bien jugado!",
     upset: "¡Menuda sorpresa!",
     comeback: "¡Vaya remontada!",
-    lost: "La remontada empieza en el próximo",
+    lost: "La remontada empieza ahora",
   },
   results: {
     loadError: "No hemos podido cargar los resultados",
@@ -105,16 +103,16 @@ export const matches: typeof english = {
   picker: {
     search: "Buscar jugadores",
     recent: "Recientes",
-    others: "Los demás",
+    others: "El resto",
     guest: "Invitado",
-    noResultsTitle: "Ningún jugador coincide",
+    noResultsTitle: "No encontramos jugadores",
     noResultsMessage: "Revisa el nombre o prueba con otra liga.",
     emptyTitle: "Al pádel se juega entre cuatro",
     openLeague: "Abrir la liga",
     findFriends: "Buscar amigos",
     emptyLeagueMessage:
       "Invita a más gente a la liga o pide a quien la administra que añada invitados.",
-    emptyFriendlyMessage: "Añade amigos o únete a una liga para jugar con ellos.",
+    emptyFriendlyMessage: "Añade amigos o únete a una liga para tener con quién jugar.",
   },
   pairing: {
     title: "Parejas más igualadas",

@@ -6,7 +6,7 @@ export const players: typeof english = {
   style: { drive: "Drive", backhand: "Revés", both: "Ambos lados" },
   guest: "Jugador invitado, sin cuenta",
   former: "Esta persona ha eliminado su cuenta.",
-  rank: "#{{rank}} del ranking global",
+  rank: "N.º {{rank}} del ranking global",
   wantsFriendship: "{{name}} te ha enviado una solicitud de amistad",
   decline: "Rechazar",
   isFriend: "Sois amigos",

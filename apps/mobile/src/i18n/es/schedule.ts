@@ -8,7 +8,7 @@ export const schedule: typeof english = {
     loadError: "No hemos podido cargar el calendario",
     emptyTitle: "No hay partidos a la vista",
     emptyAction: "Programar un partido",
-    emptyMessage: "Elige un día y un club, y nosotros invitamos al resto.",
+    emptyMessage: "Elige un día y un club e invitaremos al resto.",
   },
   sections: {
     thisWeek: "Esta semana",
@@ -18,7 +18,7 @@ export const schedule: typeof english = {
   },
   invitedBy: "Te invita {{name}}",
   attendance: {
-    complete: "Pista completa",
+    complete: "Completo",
     open_one: "{{count}} plaza libre",
     open_other: "{{count}} plazas libres",
     unanswered_one: "{{count}} sin responder",
@@ -94,6 +94,6 @@ export const schedule: typeof english = {
   errors: {
     tooFewPlayers: "Añade al menos un jugador más.",
     inPast: "Elige una hora que no haya pasado.",
-    tooFar: "Elige una fecha dentro del próximo año.",
+    tooFar: "Elige una fecha dentro de los próximos 12 meses.",
   },
 };

@@ -14,9 +14,9 @@ export const seasons: typeof english = {
   closedMessage: "Esta temporada ha terminado.",
   viewSummary: "Ver resumen",
   end: {
-    title: "¿Terminar {{season}}?",
+    title: "¿Terminar «{{season}}»?",
     message:
-      "Su clasificación queda cerrada y se podrá seguir consultando. La siguiente empieza ahora, con todos en 1200. Los partidos programados se mantienen.",
+      "Su clasificación queda cerrada y se podrá seguir consultando. La siguiente empieza ahora, con todo el mundo en 1200. Los partidos programados se mantienen.",
     nextName: "Nombre de la siguiente temporada",
     unresolvedTitle: "Partidos sin resolver",
     unresolvedMessage:
@@ -30,8 +30,8 @@ export const seasons: typeof english = {
     title: "Resumen",
     loadError: "No hemos podido cargar esta temporada",
     notFound: "No encontramos esta temporada",
-    champion: "Gana {{season}}",
-    leader: "Lidera {{season}}",
+    champion: "Gana «{{season}}»",
+    leader: "Lidera «{{season}}»",
     rating: "Puntuación",
     played: "Jugados",
     won: "Ganados",
@@ -42,8 +42,8 @@ export const seasons: typeof english = {
     pairRecord_other: "{{count}} victorias",
     matchesPlayed: "Partidos jugados",
     emptyTitle: "Una temporada tranquila",
-    emptyMessage: "{{season}} no tiene resultados confirmados, así que no la gana nadie.",
+    emptyMessage: "«{{season}}» no tiene resultados confirmados, así que no la gana nadie.",
     fullStandings: "Ver la clasificación completa",
-    goToSeason: "Ir a {{season}}",
+    goToSeason: "Ir a «{{season}}»",
   },
 };

@@ -19,7 +19,7 @@ export const settings: typeof english = {
     minutes1440: "1 día antes",
   },
   email: "Correo electrónico",
-  emailHint: "Resultados e invitaciones que no hayas visto",
+  emailHint: "Avisos de partidos que no hayas visto",
   privacy: "Privacidad",
   exportData: "Exportar mis datos",
   about: "Información",
@@ -44,7 +44,7 @@ export const settings: typeof english = {
     action: "Eliminar cuenta",
     heading: "No se puede deshacer",
     profile: "Se borran tu nombre, tu foto, tu correo y tus amistades.",
-    matches: "Tus partidos siguen en el historial de los demás, como «Exjugador».",
+    matches: "Tus partidos siguen en el historial del resto, a nombre de «Exjugador».",
     leagues:
       "Las ligas que administras pasan al miembro más antiguo, o se eliminan si nadie más tiene cuenta.",
     keyword: "ELIMINAR",
