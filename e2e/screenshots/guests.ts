@@ -78,6 +78,9 @@ defineScenario("claim a guest", async ({ openPhone, t, capture }) => {
   await pressButton(page, t("guests.claim.confirm"));
   await expect(page.getByText(t("guests.claim.requested"), { exact: true })).toBeVisible();
   await capture(page, "claim-pending");
+  await page.context().setOffline(true);
+  await expect(page.getByText(t("common.offline")).last()).toBeVisible();
+  await capture(page, "offline");
 
   const adminPage = await openPhone(members[0], { path });
   await expect(adminPage.getByText(t("guests.review.action"), { exact: true })).toBeVisible();

@@ -51,7 +51,7 @@ function TeamPanel({ players, isWinner, rating }: TeamPanelProps): ReactElement 
               variant={isWinner ? "button" : "bodyStrong"}
               color={isWinner ? "$ink" : "$onHero"}
               flex={1}
-              numberOfLines={2}
+              numberOfLines={3}
             >
               {player.displayName}
             </CardText>

@@ -12,7 +12,7 @@ import { CardFrame, CardText } from "./card-frame";
 
 const MAX_ROW_COUNT = 10;
 const MAX_LEADER_COUNT = 3;
-const COUNT_CELL = { variant: "caption", color: "$muted", width: 24, textAlign: "right" } as const;
+const DIGIT_WIDTH = 8;
 const RATING_CELL = { width: 50, textAlign: "right" } as const;
 
 function Leaders({ rows }: { rows: StandingsRow[] }): ReactElement {
@@ -35,6 +35,13 @@ function Leaders({ rows }: { rows: StandingsRow[] }): ReactElement {
 
 function StandingsTable({ rows }: { rows: StandingsRow[] }): ReactElement {
   const { t } = useTranslation();
+  const digitCount = Math.max(2, ...rows.map(({ played }) => String(played).length));
+  const countCell = {
+    variant: "caption",
+    color: "$muted",
+    width: (digitCount + 1) * DIGIT_WIDTH,
+    textAlign: "right",
+  } as const;
 
   return (
     <YStack paddingHorizontal={12} paddingBottom={4} borderRadius="$card" backgroundColor="$paper">
@@ -42,9 +49,9 @@ function StandingsTable({ rows }: { rows: StandingsRow[] }): ReactElement {
         <CardText variant="caption" color="$muted" flex={1}>
           {t("leagues.standings.player")}
         </CardText>
-        <CardText {...COUNT_CELL}>{t("leagues.standings.played")}</CardText>
-        <CardText {...COUNT_CELL}>{t("leagues.standings.won")}</CardText>
-        <CardText {...COUNT_CELL} {...RATING_CELL}>
+        <CardText {...countCell}>{t("leagues.standings.played")}</CardText>
+        <CardText {...countCell}>{t("leagues.standings.won")}</CardText>
+        <CardText {...countCell} {...RATING_CELL}>
           {t("leagues.standings.rating")}
         </CardText>
       </XStack>
@@ -58,11 +65,11 @@ function StandingsTable({ rows }: { rows: StandingsRow[] }): ReactElement {
           borderColor="$surfaceVariant"
         >
           <MedalRank rank={rank} />
-          <CardText variant="label" flex={1} marginLeft={8} numberOfLines={2}>
+          <CardText variant="label" flex={1} marginLeft={8} numberOfLines={3}>
             {player.displayName}
           </CardText>
-          <CardText {...COUNT_CELL}>{played}</CardText>
-          <CardText {...COUNT_CELL}>{won}</CardText>
+          <CardText {...countCell}>{played}</CardText>
+          <CardText {...countCell}>{won}</CardText>
           <CardText variant="number" fontSize={15} {...RATING_CELL}>
             {rating}
           </CardText>
