@@ -51,7 +51,9 @@ test("a new player claims their imported guest, and the standings keep that hist
 
   await test.step("the admin approves from the notification", async () => {
     await adminPage.goto("/notifications");
-    await adminPage.getByRole("button", { name: /Antonio Gil asked to take over/ }).click();
+    await adminPage
+      .getByRole("button", { name: /Antonio Gil asked for a guest’s results/ })
+      .click();
     await pressButton(adminPage, "Approve");
     await pressButton(adminPage, "Move the results");
     await expect(adminPage.getByText("The results now belong to Antonio Gil")).toBeVisible();
