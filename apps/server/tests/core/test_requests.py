@@ -65,4 +65,4 @@ def test_body_above_the_limit_answers_413_and_names_it(player, is_chunked):
     )
 
     assert response.status_code == 413
-    assert response.json()["message"] == "That's too large to send. The limit is 64 KB."
+    assert response.json()["message"] == "That’s too large to send. The limit is 64 KB."

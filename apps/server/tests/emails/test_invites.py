@@ -19,7 +19,7 @@ def test_invite_carries_the_link(player, poll_mail):
 def test_invite_is_in_the_admins_language(create_player, poll_mail):
     send_invite(create_league(create_player("Inés", locale="es")))
 
-    assert poll_mail()[0].subject == "Inés te invita a Thursday Crew"
+    assert poll_mail()[0].subject == "Inés te invita a «Thursday Crew»"
 
 
 @pytest.mark.parametrize("address", ["", "nora", "nora@example.com\r\nBcc: other@example.com"])

@@ -95,7 +95,7 @@ def test_replaced_player_is_told(create_pair, poll_mail):
 
     update_schedule(pair[0], schedule_match(pair), pair[:1])
 
-    assert get_subjects(poll_mail(minutes=30)) == ["You're no longer in this match"]
+    assert get_subjects(poll_mail(minutes=30)) == ["You’re no longer in this match"]
 
 
 def test_pending_result_is_emailed_to_the_opponents(league, poll_mail):

@@ -91,7 +91,7 @@ def test_merging_two_players_of_one_match_refuses_the_row(league):
     ("locale", "expected_error"),
     [
         ("en", "Each team won one set (6-4 4-6), so the match has no winner."),
-        ("es", "Cada pareja ganó un set (6-4 4-6), así que no hay ganador."),
+        ("es", "Cada pareja ganó un set (6-4 4-6), así que no gana ninguna."),
     ],
 )
 def test_refused_row_gives_its_reason_in_the_admins_language(league, locale, expected_error):

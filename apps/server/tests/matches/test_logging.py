@@ -44,7 +44,7 @@ def test_invalid_score_is_refused(league, score, code):
 
 @pytest.mark.parametrize(
     ("locale", "expected"),
-    [("en", "Set 2: 6-5 is not a valid set."), ("es", "Set 2: 6-5 no es un set válido.")],
+    [("en", "Set 2: 6-5 isn’t a valid set."), ("es", "Set 2: 6-5 no es un set válido.")],
 )
 def test_invalid_set_is_named_beside_the_field(league, locale, expected):
     league.admin.locale = locale

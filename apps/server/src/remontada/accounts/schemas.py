@@ -15,7 +15,7 @@ from remontada.players.models import Hand, PlayingStyle
 
 TIME_ZONES = frozenset(available_timezones())
 UNKNOWN_TIME_ZONE_MESSAGE = LocalizedText(
-    en="We don't recognise that time zone.", es="No reconocemos esa zona horaria."
+    en="We don’t recognise that time zone.", es="No reconocemos esa zona horaria."
 )
 
 

@@ -18,7 +18,7 @@ class SignInRejectedError(ApiError):
     status_code = 401
     code = "sign_in_rejected"
     message = LocalizedText(
-        en="We couldn't verify your sign-in. Try again.",
+        en="We couldn’t verify your sign-in. Try again.",
         es="No hemos podido verificar tu inicio de sesión. Vuelve a intentarlo.",
     )
 
@@ -27,6 +27,6 @@ class ProviderUnavailableError(ApiError):
     status_code = 503
     code = "provider_unavailable"
     message = LocalizedText(
-        en="We can't reach {provider} right now. Try again in a moment.",
+        en="We can’t reach {provider} right now. Try again in a moment.",
         es="No podemos conectar con {provider} ahora mismo. Vuelve a intentarlo en un momento.",
     )

@@ -17,7 +17,7 @@ class BodyTooLargeError(ApiError):
     status_code = 413
     code = "body_too_large"
     message = LocalizedText(
-        en="That's too large to send. The limit is {limit}.",
+        en="That’s too large to send. The limit is {limit}.",
         es="Es demasiado grande para enviarlo. El límite es {limit}.",
     )
 

@@ -21,14 +21,14 @@ logger = structlog.stdlib.get_logger()
 class RouteNotFoundError(ApiError):
     status_code = 404
     code = "not_found"
-    message = LocalizedText(en="We couldn't find that.", es="No lo hemos encontrado.")
+    message = LocalizedText(en="We couldn’t find that.", es="No lo hemos encontrado.")
 
 
 class MalformedRequestError(ApiError):
     status_code = 400
     code = "malformed_request"
     message = LocalizedText(
-        en="We couldn't understand that request.", es="No hemos podido entender la petición."
+        en="We couldn’t understand that request.", es="No hemos podido entender la petición."
     )
 
 

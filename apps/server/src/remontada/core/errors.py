@@ -63,7 +63,7 @@ class InvalidInputError(ApiError):
     status_code = 422
     code = "invalid_input"
     message = LocalizedText(
-        en="Something you entered isn't valid. Check it and try again.",
+        en="Something you entered isn’t valid. Check it and try again.",
         es="Algún dato no es válido. Revísalo y vuelve a intentarlo.",
     )
 
@@ -72,7 +72,7 @@ class ServiceUnavailableError(ApiError):
     status_code = 503
     code = "service_unavailable"
     message = LocalizedText(
-        en="Remontada isn't available right now. Try again in a moment.",
+        en="Remontada isn’t available right now. Try again in a moment.",
         es="Remontada no está disponible ahora mismo. Vuelve a intentarlo en un momento.",
     )
 

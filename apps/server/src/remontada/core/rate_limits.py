@@ -39,7 +39,7 @@ def define_daily_quota(
     name: str, get_limit: Callable[[Settings], int], *, en: str, es: str
 ) -> RateLimit:
     message = LocalizedText(
-        en=f"You've reached the limit of {{limit}} {en} a day. Try again tomorrow.",
+        en=f"You’ve reached the limit of {{limit}} {en} a day. Try again tomorrow.",
         es=f"Has llegado al límite de {{limit}} {es} al día. Vuelve a intentarlo mañana.",
     )
     return RateLimit(name, timedelta(days=1), get_limit, message)
@@ -91,12 +91,12 @@ SIGN_IN_LIMIT = RateLimit(
     lambda settings: settings.max_sign_ins_per_address_per_minute,
     LocalizedText(
         en="Too many sign-in attempts: the limit is {limit} a minute. Wait a moment.",
-        es="Demasiados intentos de inicio de sesión: el límite es {limit} por minuto. Espera.",
+        es="Demasiados inicios de sesión: el límite es {limit} por minuto. Espera un momento.",
     ),
 )
 FAILED_INVITE_MESSAGE = LocalizedText(
     en="Too many wrong codes: the limit is {limit} an hour. Try again later.",
-    es="Demasiados códigos incorrectos: el límite es {limit} por hora. Inténtalo más tarde.",
+    es="Demasiados códigos incorrectos: el límite es {limit} por hora. Prueba más tarde.",
 )
 PLAYER_FAILED_INVITE_LIMIT = RateLimit(
     "failed_invites_by_player",

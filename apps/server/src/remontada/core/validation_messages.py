@@ -4,7 +4,7 @@ from remontada.core.errors import InvalidValueError
 from remontada.core.localization import Locale, LocalizedText
 from remontada.core.text import CONTROL_CHARACTER_MESSAGE, MAX_LENGTH_MESSAGE
 
-FALLBACK_MESSAGE = LocalizedText(en="This value isn't valid.", es="Este valor no es válido.")
+FALLBACK_MESSAGE = LocalizedText(en="This value isn’t valid.", es="Este valor no es válido.")
 OPTION_MESSAGE = LocalizedText(en="Choose one of the options.", es="Elige una de las opciones.")
 
 # Keyed by Pydantic's error type, or by its first word; the placeholders are its context keys.
@@ -19,16 +19,16 @@ MESSAGES_BY_ERROR_TYPE = {
     "string_unicode": CONTROL_CHARACTER_MESSAGE,
     "string_type": LocalizedText(en="Enter some text.", es="Escribe un texto."),
     "string_pattern_mismatch": LocalizedText(
-        en="This isn't in the right format.", es="El formato no es correcto."
+        en="This isn’t in the right format.", es="El formato no es correcto."
     ),
     "too_short": LocalizedText(en="Add at least {min_length}.", es="Añade al menos {min_length}."),
     "too_long": LocalizedText(en="Add at most {max_length}.", es="Añade {max_length} como máximo."),
     "greater_than": LocalizedText(
-        en="Enter a number above {gt}.", es="Introduce un número mayor que {gt}."
+        en="Enter a number above {gt}.", es="Escribe un número mayor que {gt}."
     ),
     "greater_than_equal": LocalizedText(en="The minimum is {ge}.", es="El mínimo es {ge}."),
     "less_than": LocalizedText(
-        en="Enter a number below {lt}.", es="Introduce un número menor que {lt}."
+        en="Enter a number below {lt}.", es="Escribe un número menor que {lt}."
     ),
     "less_than_equal": LocalizedText(en="The maximum is {le}.", es="El máximo es {le}."),
     "multiple_of": LocalizedText(
@@ -37,16 +37,16 @@ MESSAGES_BY_ERROR_TYPE = {
     "timezone_aware": LocalizedText(
         en="The date and time need a time zone.", es="La fecha y la hora necesitan zona horaria."
     ),
-    "int": LocalizedText(en="Enter a whole number.", es="Introduce un número entero."),
-    "float": LocalizedText(en="Enter a number.", es="Introduce un número."),
+    "int": LocalizedText(en="Enter a whole number.", es="Escribe un número entero."),
+    "float": LocalizedText(en="Enter a number.", es="Escribe un número."),
     "bool": LocalizedText(en="Choose yes or no.", es="Elige sí o no."),
-    "date": LocalizedText(en="Enter a valid date.", es="Introduce una fecha válida."),
+    "date": LocalizedText(en="Enter a valid date.", es="Escribe una fecha válida."),
     "datetime": LocalizedText(
-        en="Enter a valid date and time.", es="Introduce una fecha y una hora válidas."
+        en="Enter a valid date and time.", es="Escribe una fecha y una hora válidas."
     ),
-    "uuid": LocalizedText(en="This identifier isn't valid.", es="Este identificador no es válido."),
+    "uuid": LocalizedText(en="This identifier isn’t valid.", es="Este identificador no es válido."),
     "json": LocalizedText(
-        en="The request isn't valid JSON.", es="La petición no es un JSON válido."
+        en="The request isn’t valid JSON.", es="La petición no es un JSON válido."
     ),
 }
 

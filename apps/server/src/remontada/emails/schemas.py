@@ -8,7 +8,7 @@ from remontada.core.localization import LocalizedText
 from remontada.core.schemas import ApiModel
 
 INVALID_ADDRESS_MESSAGE = LocalizedText(
-    en="Enter a valid email address.", es="Introduce una dirección de correo válida."
+    en="Enter a valid email address.", es="Escribe una dirección de correo válida."
 )
 
 

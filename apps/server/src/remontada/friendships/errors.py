@@ -20,6 +20,6 @@ class FriendRequestBlockedError(ApiError):
     status_code = 403
     code = "friend_request_blocked"
     message = LocalizedText(
-        en="You can't send a request to this player.",
+        en="You can’t send a request to this player.",
         es="No puedes enviar una solicitud a este jugador.",
     )

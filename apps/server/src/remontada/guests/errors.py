@@ -33,6 +33,6 @@ class ClaimantHasMatchesError(ApiError):
     status_code = 409
     code = "claimant_has_matches"
     message = LocalizedText(
-        en="Only a member with no results in this league can take over a guest's history.",
-        es="Solo puede reclamar a un invitado quien aún no tiene resultados en esta liga.",
+        en="Only a member with no results in this league can ask for a guest’s results.",
+        es="Solo quien aún no tiene resultados en esta liga puede pedir los de un invitado.",
     )

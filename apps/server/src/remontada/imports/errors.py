@@ -33,7 +33,7 @@ class UnreadableFileError(ApiError):
     status_code = 422
     code = "import_unreadable_file"
     message = LocalizedText(
-        en="This file cannot be read. Save it as CSV (UTF-8) or .xlsx, with no password.",
+        en="This file can’t be read. Save it as CSV (UTF-8) or .xlsx, with no password.",
         es="No se puede leer el archivo. Guárdalo como CSV (UTF-8) o .xlsx, sin contraseña.",
     )
 
@@ -51,7 +51,7 @@ class UnclosedQuoteError(ApiError):
     status_code = 422
     code = "import_unclosed_quote"
     message = LocalizedText(
-        en="Line {line_number} opens a quotation mark and does not close it. Remove the mark.",
+        en="Line {line_number} opens a quotation mark and doesn’t close it. Remove the mark.",
         es="La línea {line_number} abre unas comillas que no se cierran. Quítalas.",
     )
 
@@ -75,7 +75,7 @@ class ImportPlayerNotFoundError(ApiError):
     status_code = 422
     code = "import_player_not_found"
     message = LocalizedText(
-        en="The player chosen for “{name}” is not in this league.",
+        en="The player chosen for “{name}” isn’t in this league.",
         es="El jugador elegido para «{name}» no está en esta liga.",
     )
 
@@ -93,6 +93,6 @@ class ImportSeasonClosedError(ApiError):
     status_code = 409
     code = "import_season_closed"
     message = LocalizedText(
-        en="The season has ended since this import, so its results cannot change.",
+        en="The season has ended since this import, so its results can’t change.",
         es="La temporada terminó después de esta importación y sus resultados no pueden cambiar.",
     )

@@ -42,7 +42,7 @@ _ALREADY_IMPORTED = LocalizedText(
 )
 _NO_VALID_ROW = LocalizedText(
     en="No row can be imported. Check the columns and the refused rows.",
-    es="No se puede importar ninguna fila. Revisa las columnas y las filas rechazadas.",
+    es="No se puede importar ninguna fila. Revisa las columnas y las filas con error.",
 )
 
 # A date, the four players and the score, the same for either order of teams and partners.

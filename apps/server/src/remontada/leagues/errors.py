@@ -6,7 +6,7 @@ class LeagueNotFoundError(ApiError):
     status_code = 404
     code = "league_not_found"
     message = LocalizedText(
-        en="This league doesn't exist or is private.", es="Esta liga no existe o es privada."
+        en="This league doesn’t exist or is private.", es="Esta liga no existe o es privada."
     )
 
 
@@ -14,7 +14,7 @@ class SeasonNotFoundError(ApiError):
     status_code = 404
     code = "season_not_found"
     message = LocalizedText(
-        en="This season doesn't exist or is private.", es="Esta temporada no existe o es privada."
+        en="This season doesn’t exist or is private.", es="Esta temporada no existe o es privada."
     )
 
 
@@ -56,7 +56,7 @@ class MemberNotFoundError(ApiError):
     status_code = 404
     code = "member_not_found"
     message = LocalizedText(
-        en="This player is not in the league.", es="Este jugador no está en la liga."
+        en="This player isn’t in the league.", es="Este jugador no está en la liga."
     )
 
 

@@ -6,7 +6,7 @@ class MatchNotFoundError(ApiError):
     status_code = 404
     code = "match_not_found"
     message = LocalizedText(
-        en="This match doesn't exist or is private.", es="Este partido no existe o es privado."
+        en="This match doesn’t exist or is private.", es="Este partido no existe o es privado."
     )
 
 
@@ -15,7 +15,7 @@ class SetCountError(ApiError):
     code = "set_count"
     field = "sets"
     message = LocalizedText(
-        en="Enter between one and three sets.", es="Introduce entre uno y tres sets."
+        en="Enter between one and three sets.", es="Anota entre uno y tres sets."
     )
 
 
@@ -25,7 +25,7 @@ class InvalidSetError(ApiError):
     field = "sets"
     message = LocalizedText(
         en=(
-            "Set {number}: {games_a}-{games_b} is not a valid set. A set ends 6-0 "
+            "Set {number}: {games_a}-{games_b} isn’t a valid set. A set ends 6-0 "
             "to 6-4, 7-5 or 7-6."
         ),
         es=(
@@ -117,7 +117,7 @@ class SeasonFrozenError(ApiError):
     status_code = 409
     code = "season_frozen"
     message = LocalizedText(
-        en="This season has ended, so its results can't change.",
+        en="This season has ended, so its results can’t change.",
         es="Esta temporada ha terminado y sus resultados ya no se pueden cambiar.",
     )
 
@@ -127,7 +127,7 @@ class MatchDuplicateError(ApiError):
     code = "match_duplicate"
     message = LocalizedText(
         en="Another player has already logged this match.",
-        es="Otro jugador ya ha registrado este partido.",
+        es="Otra persona ya ha registrado este partido.",
     )
 
 
@@ -214,6 +214,6 @@ class DeletionNotAllowedError(ApiError):
     status_code = 403
     code = "deletion_not_allowed"
     message = LocalizedText(
-        en="You can't delete or cancel this match.",
+        en="You can’t delete or cancel this match.",
         es="No puedes eliminar ni cancelar este partido.",
     )

@@ -6,7 +6,7 @@ class PlayerNotFoundError(ApiError):
     status_code = 404
     code = "player_not_found"
     message = LocalizedText(
-        en="We couldn't find that player.", es="No hemos encontrado a ese jugador."
+        en="We couldn’t find that player.", es="No hemos encontrado a ese jugador."
     )
 
 
@@ -21,7 +21,7 @@ class UnreadablePhotoError(ApiError):
     code = "unreadable_photo"
     field = "file"
     message = LocalizedText(
-        en="We couldn't read that photo. Choose a JPEG, PNG or WebP image.",
+        en="We couldn’t read that photo. Choose a JPEG, PNG or WebP image.",
         es="No hemos podido leer esa foto. Elige una imagen JPEG, PNG o WebP.",
     )
 

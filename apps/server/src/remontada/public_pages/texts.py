@@ -13,13 +13,13 @@ LABELS = {
     "terms": LocalizedText(en="Terms", es="Condiciones"),
     "contact": LocalizedText(en="Contact", es="Contacto"),
     "invite_description": LocalizedText(
-        en="You're invited to a padel league", es="Te han invitado a una liga de pádel"
+        en="You’re invited to a padel league", es="Te han invitado a una liga de pádel"
     ),
     "invite_code": LocalizedText(en="Invite code", es="Código de invitación"),
     "open_app": LocalizedText(en="Open in Remontada", es="Abrir en Remontada"),
-    "no_app": LocalizedText(en="Don't have the app yet?", es="¿Aún no tienes la app?"),
+    "no_app": LocalizedText(en="Don’t have the app yet?", es="¿Aún no tienes la app?"),
     "install_step": LocalizedText(
-        en="Install Remontada. It's free.", es="Instala Remontada. Es gratis."
+        en="Install Remontada. It’s free.", es="Instala Remontada. Es gratis."
     ),
     "sign_in_step": LocalizedText(
         en="Sign in with Apple or Google.", es="Inicia sesión con Apple o Google."
@@ -49,15 +49,15 @@ LABELS = {
 
 INVITE_NOT_FOUND_TITLE = LocalizedText(en="Code not found", es="Código no encontrado")
 INVITE_NOT_FOUND_MESSAGE = LocalizedText(
-    en="This invitation is no longer valid. Ask the league's admin for a new link.",
+    en="This invite is no longer valid. Ask the league’s admin for a new link.",
     es="Esta invitación ya no es válida. Pide un enlace nuevo a quien administra la liga.",
 )
 RATE_LIMITED_TITLE = LocalizedText(en="Too many attempts", es="Demasiados intentos")
 STANDINGS_NOT_FOUND_TITLE = LocalizedText(
-    en="These standings aren't available", es="Esta clasificación no está disponible"
+    en="These standings aren’t available", es="Esta clasificación no está disponible"
 )
 STANDINGS_NOT_FOUND_MESSAGE = LocalizedText(
-    en="The link is wrong or has been turned off. Ask the league's admin for a new one.",
+    en="The link is wrong or has been turned off. Ask the league’s admin for a new one.",
     es="El enlace es incorrecto o se ha desactivado. Pide otro a quien administra la liga.",
 )
 AUTH_RETURN_TITLE = LocalizedText(en="Go back to the app", es="Vuelve a la app")

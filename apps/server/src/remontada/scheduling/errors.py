@@ -15,7 +15,7 @@ class MatchIdInUseError(ApiError):
     status_code = 409
     code = "match_id_in_use"
     message = LocalizedText(
-        en="This match couldn't be saved. Schedule it again.",
+        en="This match couldn’t be saved. Schedule it again.",
         es="No se ha podido guardar el partido. Vuelve a programarlo.",
     )
 
@@ -62,7 +62,7 @@ class InvitationBlockedError(ApiError):
     code = "invitation_blocked"
     field = "playerIds"
     message = LocalizedText(
-        en="You can't invite one of these players.",
+        en="You can’t invite one of these players.",
         es="No puedes invitar a uno de estos jugadores.",
     )
 
@@ -90,7 +90,7 @@ class NotInvitedError(ApiError):
     status_code = 403
     code = "not_invited"
     message = LocalizedText(
-        en="You're not one of this match's players.",
+        en="You’re not one of this match’s players.",
         es="No estás entre los jugadores de este partido.",
     )
 
@@ -99,7 +99,7 @@ class OrganiserCannotDeclineError(ApiError):
     status_code = 409
     code = "organiser_cannot_decline"
     message = LocalizedText(
-        en="You organise this match. Cancel it if you can't play.",
+        en="You organise this match. Cancel it if you can’t play.",
         es="Organizas este partido. Cancélalo si no puedes jugar.",
     )
 

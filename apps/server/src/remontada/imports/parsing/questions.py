@@ -45,7 +45,7 @@ _MESSAGES = {
         es="Hay varias hojas con resultados. ¿Cuál quieres importar?",
     ),
     ImportQuestionKind.COLUMNS: LocalizedText(
-        en="The headers do not say what every column holds. Are the columns right?",
+        en="The headers don’t say what every column holds. Are the columns right?",
         es="Las cabeceras no dicen qué contiene cada columna. ¿Son correctas las columnas?",
     ),
     ImportQuestionKind.DATE_ORDER: LocalizedText(

@@ -37,7 +37,7 @@ _MESSAGES = {
         es="{value} aparece dos veces en este partido.",
     ),
     RowErrorCode.UNREADABLE_TEAM: LocalizedText(
-        en="“{value}” does not split into two players. Write a team as Ana / Luis.",
+        en="“{value}” doesn’t split into two players. Write a team as Ana / Luis.",
         es="«{value}» no se divide en dos jugadores. Escribe la pareja así: Ana / Luis.",
     ),
     RowErrorCode.MISSING_SCORE: LocalizedText(
@@ -45,7 +45,7 @@ _MESSAGES = {
         es="El marcador falta o está incompleto.",
     ),
     RowErrorCode.UNREADABLE_SCORE: LocalizedText(
-        en="“{value}” is not a score. Write it as 6-3 6-4.",
+        en="“{value}” isn’t a score. Write it as 6-3 6-4.",
         es="«{value}» no es un marcador. Escríbelo así: 6-3 6-4.",
     ),
     RowErrorCode.SCORE_IS_DATE: LocalizedText(
@@ -63,7 +63,7 @@ _MESSAGES = {
         es="El marcador parece seguir en la columna siguiente («{value}»). Ponlo en una celda.",
     ),
     RowErrorCode.WALKOVER: LocalizedText(
-        en="Walkovers, retirements and unplayed matches are not rated (“{value}”).",
+        en="Walkovers, retirements and unplayed matches aren’t rated (“{value}”).",
         es="Los W.O., abandonos y partidos no jugados no puntúan («{value}»).",
     ),
     RowErrorCode.UNFINISHED_SET: LocalizedText(
@@ -71,7 +71,7 @@ _MESSAGES = {
         es="El set {value} está sin terminar.",
     ),
     RowErrorCode.INVALID_SET: LocalizedText(
-        en="{value} is not a valid set. A set ends 6-0 to 6-4, 7-5 or 7-6.",
+        en="{value} isn’t a valid set. A set ends 6-0 to 6-4, 7-5 or 7-6.",
         es="{value} no es un set válido. Un set acaba de 6-0 a 6-4, 7-5 o 7-6.",
     ),
     RowErrorCode.TOO_MANY_SETS: LocalizedText(
@@ -80,25 +80,25 @@ _MESSAGES = {
     ),
     RowErrorCode.TIED_SETS: LocalizedText(
         en="Each team won one set ({value}), so the match has no winner.",
-        es="Cada pareja ganó un set ({value}), así que no hay ganador.",
+        es="Cada pareja ganó un set ({value}), así que no gana ninguna.",
     ),
     RowErrorCode.WINNER_MISMATCH: LocalizedText(
         en="The winner named in the row lost by the score ({value}). "
-        "Write the first team's games first.",
-        es="El ganador indicado pierde según el marcador ({value}). "
+        "Write the first team’s games first.",
+        es="La pareja ganadora pierde según el marcador ({value}). "
         "Escribe primero los juegos de la primera pareja.",
     ),
     RowErrorCode.UNREADABLE_DATE: LocalizedText(
-        en="“{value}” is not a date. Write it as 2026-03-17.",
+        en="“{value}” isn’t a date. Write it as 2026-03-17.",
         es="«{value}» no es una fecha. Escríbela así: 2026-03-17.",
     ),
     RowErrorCode.IMPOSSIBLE_DATE: LocalizedText(
-        en="The date {value} does not exist or is too old.",
+        en="The date {value} doesn’t exist or is too old.",
         es="La fecha {value} no existe o es demasiado antigua.",
     ),
     RowErrorCode.FUTURE_DATE: LocalizedText(
         en="The date {value} is in the future.",
-        es="La fecha {value} es futura.",
+        es="La fecha {value} aún no ha llegado.",
     ),
 }
 

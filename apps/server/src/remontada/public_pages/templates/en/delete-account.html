@@ -9,5 +9,5 @@
 <h2>What is erased</h2>
 <p>Your sign-in details, email address, name, profile, photo, settings, friendships, blocks, reports, notifications and sessions. You leave every league and scheduled match.</p>
 <h2>What stays</h2>
-<p>Your results and their ratings stay under “Former player”, because other players' ratings depend on them. Clubs that you added stay, with no link to you. A league that you run passes to its longest-standing member, or is deleted if no other member has an account.</p>
+<p>Your results and their ratings stay under “Former player”, because other players’ ratings depend on them. Clubs that you added stay, with no link to you. A league that you run passes to its longest-standing member, or is deleted if no other member has an account.</p>
 {% endblock %}

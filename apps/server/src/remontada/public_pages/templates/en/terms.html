@@ -7,8 +7,8 @@
   <li>Log only matches that were played, with their real score.</li>
   <li>Do not impersonate, harass or spam anyone.</li>
   <li>We do not tolerate offensive, hateful, sexual or illegal names, photos or messages.</li>
-  <li>Add a guest, import results or send an invitation only with the agreement of the people concerned.</li>
-  <li>Do not disrupt the service or collect other players' data from it.</li>
+  <li>Add a guest, import results or send an invite only with the agreement of the people concerned.</li>
+  <li>Do not disrupt the service or collect other players’ data from it.</li>
 </ul>
 <h2>Your content</h2>
 <p>What you add stays yours. You allow us to store it and show it as the <a href="/privacy?lang=en">privacy policy</a> describes. Results belong to a shared history, and stay without your name after you leave.</p>

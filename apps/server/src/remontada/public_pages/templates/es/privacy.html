@@ -7,7 +7,7 @@
   <li><strong>Inicio de sesión.</strong> El identificador de tu cuenta de Apple o Google, el correo verificado que nos facilitan y tus sesiones abiertas. Con Apple, también un token cifrado que revocamos cuando eliminas tu cuenta.</li>
   <li><strong>Perfil.</strong> Tu nombre, nivel, mano dominante, posición, club habitual y, si la añades, tu foto, sin la ubicación ni otros metadatos.</li>
   <li><strong>Pádel.</strong> Tus ligas, resultados, impugnaciones, partidos programados y puntuaciones, y los clubes que añades.</li>
-  <li><strong>Personas.</strong> Tus amigos, solicitudes de amistad, jugadores bloqueados y las denuncias que envías.</li>
+  <li><strong>Personas.</strong> Tus amigos, solicitudes de amistad, jugadores bloqueados y las denuncias que envías o que se envían sobre ti.</li>
   <li><strong>Ajustes y avisos.</strong> Tu idioma, zona horaria, preferencias de recordatorios y correo, un identificador de notificaciones de tu dispositivo y tus notificaciones.</li>
   <li><strong>Personas sin cuenta.</strong> Los nombres de los invitados y los resultados que añade o importa quien administra una liga; de un archivo importado guardamos el nombre, pero no el archivo. De una invitación por correo, la dirección hasta que se envía el mensaje, y un hash de ella si su titular se da de baja.</li>
   <li><strong>Seguridad.</strong> Tu dirección IP, para contar los inicios de sesión y códigos de invitación durante un máximo de una hora, y registros técnicos sin nombres ni correos.</li>
@@ -18,7 +18,7 @@
 <p>Para darte el servicio en el que te has registrado: tu cuenta, ligas, puntuaciones, recordatorios y correos sobre tus partidos. Los datos de seguridad, las denuncias, los informes de fallos y los nombres de los invitados se basan en nuestro interés legítimo en un servicio seguro y en que los resultados de las ligas estén completos.</p>
 <h2>Quién los ve</h2>
 <ul>
-  <li>Cualquier jugador registrado puede ver tu perfil, tus puntuaciones y tus totales. Nadie más ve tu correo.</li>
+  <li>Cualquier jugador registrado puede ver tu perfil, tus puntuaciones y tus totales. Tu foto también puede abrirla quien reciba su enlace. Ningún otro jugador ve tu correo.</li>
   <li>Los resultados de una liga privada los ven sus miembros; los de una pública, cualquier jugador registrado; y un amistoso, sus cuatro jugadores. Quien ve los resultados de una liga puede exportarlos.</li>
   <li>Si quien administra la liga activa la página de clasificación, cualquiera con el enlace ve los nombres, puntuaciones y balances de la temporada actual.</li>
   <li>Nuestros proveedores de alojamiento, almacenamiento y correo, y Sentry, tratan datos por cuenta nuestra.</li>
