@@ -3,7 +3,7 @@ import type { moderation as english } from "../en/moderation";
 export const moderation: typeof english = {
   report: {
     action: { player: "Denunciar jugador", league: "Denunciar liga", club: "Denunciar club" },
-    chooseClub: "¿Qué club quieres denunciar?",
+    chooseClub: "¿Qué club denuncias?",
     actionFor: "Denunciar {{name}}",
     message: "Cuéntanos qué ocurre con «{{name}}». Solo el equipo de Remontada verá tu denuncia.",
     reason: "Motivo",
