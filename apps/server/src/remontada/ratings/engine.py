@@ -92,13 +92,14 @@ def _replay_transitively(
     missing_keys = {key for entry in [*added, *removed] for key in entry.rating_keys}
     start_time = min(entry.order_key.played_at for entry in [*added, *removed])
     stored_ratings = totals.load_stored_ratings(session, missing_keys) if added else {}
-    loaded_entries = {entry.identity: entry for entry in removed}
+    loaded_entries = list(removed)
     loaded_keys: set[RatingKey] = set()
     while True:
-        for entry in ledger.load_later_entries(session, missing_keys, start_time):
-            loaded_entries.setdefault(entry.identity, entry)
+        loaded_entries += ledger.load_later_entries(
+            session, missing_keys, start_time, excluded=loaded_entries
+        )
         loaded_keys |= missing_keys
-        outcome = replay_entries([*loaded_entries.values(), *added], stored_ratings)
+        outcome = replay_entries([*loaded_entries, *added], stored_ratings)
         missing_keys = outcome.reached_at.keys() - loaded_keys
         if not missing_keys:
             return outcome

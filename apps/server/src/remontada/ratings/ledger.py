@@ -1,6 +1,6 @@
 """Bulk reads and writes of the rating_change table."""
 
-from collections.abc import Collection, Iterator, Mapping, Sequence
+from collections.abc import Collection, Iterable, Iterator, Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -46,12 +46,14 @@ _LOAD_PLAYER_ENTRIES = _build_entries_query("""
 
 _LOAD_LATER_ENTRIES = _build_entries_query("""
     WITH selected AS (
-        SELECT DISTINCT later.match_id, later.scope
+        SELECT later.match_id, later.scope
         FROM json_populate_recordset(NULL::rating_change, :rows) AS requested
         JOIN rating_change AS later
           ON (later.player_id, later.scope, later.scope_ref)
              = (requested.player_id, requested.scope, requested.scope_ref)
          AND later.played_at >= :start_time
+        EXCEPT
+        SELECT match_id, scope FROM json_populate_recordset(NULL::rating_change, :excluded)
     )
 """)
 
@@ -87,27 +89,32 @@ def load_player_entries(session: Session, player_id: UUID) -> list[LedgerEntry]:
 
 
 def load_later_entries(
-    session: Session, keys: Collection[RatingKey], start_time: datetime
+    session: Session,
+    keys: Collection[RatingKey],
+    start_time: datetime,
+    *,
+    excluded: Iterable[LedgerEntry],
 ) -> list[LedgerEntry]:
     """Return the entries of each player and scope in `keys`, from `start_time` onwards."""
-    rows = encode_rows(key._asdict() for key in keys)
-    return _load_entries(session, _LOAD_LATER_ENTRIES, {"rows": rows, "start_time": start_time})
+    parameters = {
+        "rows": encode_rows(key._asdict() for key in keys),
+        "start_time": start_time,
+        "excluded": encode_rows(map(_build_identity_row, excluded)),
+    }
+    return _load_entries(session, _LOAD_LATER_ENTRIES, parameters)
 
 
 def write_entries(session: Session, entries: Sequence[LedgerEntry]) -> None:
     """Delete, insert or overwrite each entry according to its state."""
     removed_rows = [
-        {"match_id": entry.order_key.match_id, "scope": entry.rating_keys[0].scope}
-        for entry in entries
-        if entry.state is EntryState.REMOVED
+        _build_identity_row(entry) for entry in entries if entry.state is EntryState.REMOVED
     ]
     added_rows = [
         row for entry in entries if entry.state is EntryState.ADDED for row in _build_rows(entry)
     ]
     changed_rows = [
         {
-            "match_id": entry.order_key.match_id,
-            "scope": entry.rating_keys[0].scope,
+            **_build_identity_row(entry),
             "ratings": entry.ratings_before,
             "delta": entry.team_a_delta,
         }
@@ -141,6 +148,10 @@ def _load_entries(
             )
         )
     return entries
+
+
+def _build_identity_row(entry: LedgerEntry) -> dict[str, object]:
+    return {"match_id": entry.order_key.match_id, "scope": entry.rating_keys[0].scope}
 
 
 def _build_rows(entry: LedgerEntry) -> Iterator[dict[str, object]]:

@@ -68,10 +68,6 @@ class LedgerEntry:
     ratings_before: Sequence[int] = ()
     team_a_delta: int = 0
 
-    @property
-    def identity(self) -> tuple[UUID, RatingScope]:
-        return self.order_key.match_id, self.rating_keys[0].scope
-
 
 @dataclass
 class RatingTotals:
