@@ -5,9 +5,12 @@ from uuid import uuid4
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
+from structlog.dev import ConsoleRenderer
 
 from remontada.application import create_application
 from remontada.core.database import parse_database_url
+from remontada.core.interpreter import tune_interpreter
+from remontada.core.logging import configure_logging
 from remontada.gateways.protocols import Gateways
 from remontada_dev.database import (
     create_database,
@@ -18,7 +21,7 @@ from remontada_dev.database import (
 from remontada_dev.settings import DevelopmentSettings
 from tests.support.database import delete_all_rows, record_queries
 from tests.support.gateways import MemoryMailGateway, MemoryStorageGateway, RecordingIdentityGateway
-from tests.support.players import register_player
+from tests.support.players import insert_player
 
 # Modules in tests/support that define fixtures.
 pytest_plugins = [
@@ -74,7 +77,10 @@ def create_memory_gateways():
 
 @pytest.fixture(scope="session")
 def application(settings):
-    return create_application(settings, create_memory_gateways())
+    configure_logging(settings.log_level, ConsoleRenderer(colors=False))
+    application = create_application(settings, create_memory_gateways())
+    tune_interpreter()
+    return application
 
 
 @pytest.fixture(scope="session")
@@ -108,8 +114,8 @@ def client(running_client, engine, gateways):
 
 @pytest.fixture
 def create_player(client):
-    """`create_player("Lucía")` signs a new player in and completes their profile."""
-    return partial(register_player, client)
+    """`create_player("Lucía")` returns a signed-in player with a complete profile."""
+    return partial(insert_player, client)
 
 
 @pytest.fixture

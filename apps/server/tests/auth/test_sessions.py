@@ -87,8 +87,10 @@ def test_session_token_is_not_a_socket_token(player, settings):
 @pytest.mark.parametrize(("elapsed_days", "expected_count"), [(0, 1), (181, 0)])
 @pytest.mark.parametrize("model", [AuthSession, UsedNonce, RateLimitCounter])
 def test_cleanup_deletes_only_expired_rows(
-    player, run_job, session_factory, model, elapsed_days, expected_count
+    client, run_job, session_factory, model, elapsed_days, expected_count
 ):
+    sign_in(client, "Marco")
+
     with advance_time(days=elapsed_days):
         run_job(run_expired_row_cleanup)
 

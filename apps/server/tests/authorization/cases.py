@@ -78,7 +78,7 @@ SPREADSHEET = build_csv("2024-03-18,Inés,Óscar,Player 0,Player 1,6-1").encode(
 REVISION = {"revision": 1}
 # The outsider can see the season, but is not a valid player in it.
 LEAGUE_PLAYERS = Policy(public_outsider=422)
-LEAVERS = replace(LEAGUE_VIEWERS, admin=409, exceptions={Role.PENDING: ALLOWED})
+LEAVE_POLICY = replace(LEAGUE_VIEWERS, admin=409, exceptions={Role.PENDING: ALLOWED})
 
 CASES = [
     *build_cases(ANYONE, "get_health get_readiness"),
@@ -118,7 +118,7 @@ CASES = [
     Case("get_player_statistics", LEAGUE_VIEWERS, parameters={"seasonId": "seasonId"}),
     Case("list_player_matches", LEAGUE_VIEWERS, parameters={"playerId": "guestId"}),
     Case("list_player_matches", LEAGUE_VIEWERS, parameters={"seasonId": "seasonId"}),
-    Case("leave_league", LEAVERS),
+    Case("leave_league", LEAVE_POLICY),
     # Running a league
     *build_cases(
         ADMIN,
@@ -138,11 +138,11 @@ CASES = [
     Case("rename_guest", ADMIN, {"name": "Antonio"}),
     Case("preview_import", ADMIN, file=SPREADSHEET),
     Case("create_import", ADMIN, file=SPREADSHEET),
-    # Guests. The member and the admin pass the access check, but already have results.
+    # Guests. The member passes the access check, but already has results.
     Case("list_guests", MEMBERS),
     Case(
         "claim_guest",
-        replace(MEMBERS, member=409, admin=409),
+        replace(MEMBERS, member=409),
         lambda scenario, caller: {"guestId": scenario.values["guestId"]},
     ),
     # Results

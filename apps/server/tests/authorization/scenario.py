@@ -1,4 +1,4 @@
-"""One league with a caller in every role, and one of each thing that a route can address."""
+"""One league with a caller in every role, and one of each resource that a route can address."""
 
 from dataclasses import dataclass
 from enum import StrEnum
@@ -7,7 +7,7 @@ from tests.support.guests import add_guest, post_claim
 from tests.support.imports import build_csv, import_file
 from tests.support.leagues import ApiLeague, create_league
 from tests.support.matches import log_match, play_match
-from tests.support.players import ApiPlayer, read_json, register_player
+from tests.support.players import ApiPlayer, insert_player, read_json
 from tests.support.scheduling import schedule_match
 
 LEAGUE_NAME = "Confidential League"
@@ -38,23 +38,23 @@ class Scenario:
 
 
 def build_scenario(client, visibility):
-    callers = {role: register_player(client, role) for role in Role if role is not Role.ANONYMOUS}
+    callers = {role: insert_player(client, role) for role in Role if role is not Role.ANONYMOUS}
     admin, member = callers[Role.ADMIN], callers[Role.MEMBER]
     *others, claimant, applicant, requester = (
-        register_player(client, f"Player {number}") for number in range(7)
+        insert_player(client, f"Player {number}") for number in range(7)
     )
-    newcomers = [callers[Role.PENDING], applicant]
+    applicants = [callers[Role.PENDING], applicant]
     league = create_league(
         admin,
-        [member, claimant, callers[Role.REMOVED], *newcomers, *others],
+        [member, claimant, callers[Role.REMOVED], *applicants, *others],
         name=LEAGUE_NAME,
         visibility=visibility,
         requiresApproval=True,
     )
     # A private league has join requests only from removed members.
-    for player in [callers[Role.REMOVED], *newcomers]:
+    for player in [callers[Role.REMOVED], *applicants]:
         league.remove_member(player)
-    for player in newcomers:
+    for player in applicants:
         read_json(league.join(player))
     for caller in callers.values():
         read_json(requester.post(f"/friends/{caller.id}"))
@@ -75,7 +75,7 @@ def build_scenario(client, visibility):
         "confirmedMatchId": play_match(others, **in_season)["id"],
         "friendlyId": play_match(others, "6-0")["id"],
         "loggedByMemberId": log_match([member, *others[:3]], **in_season)["id"],
-        "againstMemberId": log_match([others[0], admin, member, others[1]], **in_season)["id"],
+        "againstMemberId": log_match([*others[:2], member, others[2]], **in_season)["id"],
         "openScheduleId": schedule_match(others[:2], league=league)["id"],
         "invitesMemberId": schedule_match([others[0], member], league=league)["id"],
     }

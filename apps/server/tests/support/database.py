@@ -8,16 +8,10 @@ from remontada.core.database import Base
 def delete_all_rows(engine):
     """One statement satisfies every foreign key, and is much faster than TRUNCATE."""
     deletions = ", ".join(
-        f'deleted_{name} AS (DELETE FROM "{name}")' for name in get_table_names(engine)
+        f'deleted_{name} AS (DELETE FROM "{name}")' for name in Base.metadata.tables
     )
     with engine.begin() as connection:
         connection.execute(text(f"WITH {deletions} SELECT 1"))
-
-
-def get_table_names(engine):
-    with engine.connect() as connection:
-        query = text("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
-        return [name for name in connection.scalars(query) if name in Base.metadata.tables]
 
 
 @contextmanager

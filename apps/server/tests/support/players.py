@@ -1,5 +1,11 @@
 from uuid import uuid4
 
+from remontada.auth.models import Identity
+from remontada.auth.sessions import start_session
+from remontada.auth.tokens import encode_session_token
+from remontada.gateways.protocols import IdentityProvider
+from remontada.players.models import Player
+
 DEFAULT_PROFILE = {"level": 3.5, "hand": "right", "style": "drive"}
 
 
@@ -60,7 +66,23 @@ def sign_in(client, name, *, locale="en", time_zone="Europe/Madrid"):
     )
 
 
-def register_player(client, name, *, locale="en", time_zone="Europe/Madrid", **profile):
-    player = sign_in(client, name, locale=locale, time_zone=time_zone)
-    read_json(player.put("/players/me", {"displayName": name, **DEFAULT_PROFILE, **profile}))
+def register_player(client, name):
+    player = sign_in(client, name)
+    read_json(player.put("/players/me", {"displayName": name, **DEFAULT_PROFILE}))
     return player
+
+
+def insert_player(client, name, *, locale="en", time_zone="Europe/Madrid"):
+    """Store what `register_player` would, in a fraction of its time."""
+    state = client.app.state
+    verified = state.gateways.identity.verify_id_token(IdentityProvider.GOOGLE, f"dev:{name}", "")
+    player = Player(
+        email=verified.verified_email, locale=locale, time_zone=time_zone, **DEFAULT_PROFILE
+    )
+    player.set_display_name(name)
+    with state.session_factory.begin() as session:
+        session.add(player)
+        session.flush()
+        session.add(Identity(provider=verified.provider, subject=name, player_id=player.id))
+        token = encode_session_token(start_session(session, player.id), state.settings)
+    return ApiPlayer(client, player_id=str(player.id), token=token, name=name, locale=locale)
