@@ -1,4 +1,5 @@
 import type { ReminderContent } from "@remontada/mobile/src/gateways";
+import { deviceAppearance } from "@remontada/mobile/src/gateways/native/appearance";
 import { deviceCalendar } from "@remontada/mobile/src/gateways/native/calendar";
 import { dateTimePicker } from "@remontada/mobile/src/gateways/native/date-time-picker";
 import { photoPicker, spreadsheetPicker } from "@remontada/mobile/src/gateways/native/pickers";
@@ -28,5 +29,6 @@ export function createPhoneGateways(): DeviceGateways {
     photoPicker,
     viewCapture,
     dateTimePicker,
+    appearance: deviceAppearance,
   };
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
 import type { ReactElement, ReactNode } from "react";
-import { Modal } from "react-native";
+import { Modal, Platform } from "react-native";
 
 import {
   Avatar,
@@ -90,7 +90,7 @@ test("a counting number ends on its new value", async () => {
   expect(screen.getByText("1219")).toBeOnTheScreen();
 });
 
-test("a select field reports the picked value on Done", () => {
+test("a select field reports the picked value: at once on Android, on Done on iOS", () => {
   const onChange = jest.fn();
   const options = [
     { value: "right", label: "Right" },
@@ -104,7 +104,9 @@ test("a select field reports the picked value on Done", () => {
     "valueChange",
     "left",
   );
-  fireEvent.press(screen.getByRole("button", { name: "Done" }));
+  if (Platform.OS === "ios") {
+    fireEvent.press(screen.getByRole("button", { name: "Done" }));
+  }
 
   expect(onChange.mock.calls).toEqual([["left"]]);
 });

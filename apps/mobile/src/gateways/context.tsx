@@ -1,5 +1,6 @@
 import { createContext, type ReactElement, type ReactNode, useContext } from "react";
 
+import type { AppearanceGateway } from "./appearance";
 import type { CalendarGateway } from "./calendar";
 import type { CrashReporterGateway } from "./crash-reporter";
 import type { DateTimePickerGateway } from "./date-time-picker";
@@ -22,6 +23,7 @@ export interface Gateways {
   photoPicker: PhotoPickerGateway;
   viewCapture: ViewCaptureGateway;
   dateTimePicker: DateTimePickerGateway;
+  appearance: AppearanceGateway;
   crashReporter: CrashReporterGateway;
   realtime: RealtimeGateway;
 }

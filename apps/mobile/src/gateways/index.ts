@@ -1,3 +1,4 @@
+export type * from "./appearance";
 export type * from "./calendar";
 export { type Gateways, GatewaysProvider, useGateways } from "./context";
 export type * from "./crash-reporter";

@@ -38,6 +38,7 @@ export function createTestGateways(): TestGateways {
     photoPicker: { pickPhoto: jest.fn(async () => null) },
     viewCapture: { captureView: jest.fn(async () => "file:///capture.png") },
     dateTimePicker: { Dialog: jest.fn(() => null) },
+    appearance: { setTheme: jest.fn() },
     crashReporter: { setPlayerId: jest.fn(), reportError: jest.fn() },
   };
 }

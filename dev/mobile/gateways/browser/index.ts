@@ -41,5 +41,7 @@ export function createBrowserGateways(): DeviceGateways {
     photoPicker: { pickPhoto: () => pickBrowserFile("image/*") },
     viewCapture: { captureView: (view) => captureRef(view, { format: "png", result: "data-uri" }) },
     dateTimePicker: { Dialog: BrowserDateTimeDialog },
+    // A page cannot change the theme of the browser's own dialogs.
+    appearance: { setTheme: () => undefined },
   };
 }

@@ -1,5 +1,6 @@
 import { Picker } from "@react-native-picker/picker";
 import { type ReactElement, useState } from "react";
+import { Platform } from "react-native";
 
 import { Button } from "../controls/button";
 import type { OptionControlProps } from "../controls/option";
@@ -23,7 +24,8 @@ function PickerSheetContent<Value extends string>({
 }: OptionControlProps<Value>): ReactElement {
   const colors = useColors();
   const { labels } = useUiContext();
-  // The iOS wheel reports every value that it stops on, so only "Done" commits.
+  // The iOS wheel reports every value that it stops on, so only "Done" commits. A choice in
+  // Android's dialog is final.
   const [draftValue, setDraftValue] = useState(value);
   const textStyle = { color: colors.text, fontFamily: fontFamilies.medium, fontSize: 17 };
 
@@ -34,7 +36,7 @@ function PickerSheetContent<Value extends string>({
           accessibilityLabel={label}
           prompt={label}
           selectedValue={draftValue}
-          onValueChange={setDraftValue}
+          onValueChange={Platform.OS === "android" ? onChange : setDraftValue}
           dropdownIconColor={colors.text}
           itemStyle={textStyle}
           style={[

@@ -49,6 +49,14 @@ describe("settings", () => {
     });
   });
 
+  it("applies the theme to the platform's own dialogs", async () => {
+    const { appearance } = await renderApp("/settings");
+
+    fireEvent.press(screen.getByRole("tab", { name: "Dark" }));
+
+    expect(appearance.setTheme).toHaveBeenLastCalledWith("dark");
+  });
+
   it("keeps the theme after a restart", async () => {
     await renderApp("/settings");
     fireEvent.press(screen.getByRole("tab", { name: "Dark" }));
@@ -62,9 +70,9 @@ describe("settings", () => {
   it("saves the reminder lead time", async () => {
     await renderApp("/settings");
     await pressButton(/Remind me/);
-    fireEvent(screen.UNSAFE_getByType(Picker), "valueChange", "1440");
 
-    await pressButton("Done");
+    fireEvent(screen.UNSAFE_getByType(Picker), "valueChange", "1440");
+    await (Platform.OS === "ios" ? pressButton("Done") : advanceTime(1));
 
     expect(apiMock.getRequests("updateOwnSettings")[0]?.body).toEqual({ reminderMinutes: 1440 });
   });

@@ -1,4 +1,5 @@
 import type { Gateways } from "../context";
+import { deviceAppearance } from "./appearance";
 import { deviceCalendar } from "./calendar";
 import { createCrashReporter } from "./crash-reporter";
 import { dateTimePicker } from "./date-time-picker";
@@ -33,6 +34,7 @@ export function createNativeGateways({ apiUrl }: NativeGatewayOptions): Gateways
     photoPicker,
     viewCapture,
     dateTimePicker,
+    appearance: deviceAppearance,
     realtime: webSocketRealtime,
   };
 }
