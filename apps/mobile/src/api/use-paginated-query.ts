@@ -9,6 +9,7 @@ import {
 } from "@tanstack/react-query";
 import type { AxiosError } from "axios";
 
+import { useIsOnline } from "../hooks/use-is-online";
 import type { Page } from "./query-types";
 
 /** A generated query function sends a string as `cursor`, and merges an object into the request. */
@@ -52,9 +53,12 @@ export function usePaginatedQuery<ItemPage extends Page<unknown>, Key extends Qu
   generatedOptions: GeneratedInfiniteOptions<ItemPage, Key>,
   { keepsPreviousData = false, ...options }: PaginatedQueryOptions = {},
 ): UseInfiniteQueryResult<InfiniteData<ItemPage>, AxiosError> {
+  // Offline the new items never load, so the previous ones would pass for the answer.
+  const isOnline = useIsOnline();
+
   return useInfiniteQuery<ItemPage, AxiosError, InfiniteData<ItemPage>, Key, PageParam<Key>>({
     ...buildPaginatedOptions(generatedOptions),
     ...options,
-    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    placeholderData: keepsPreviousData && isOnline ? keepPreviousData : undefined,
   });
 }

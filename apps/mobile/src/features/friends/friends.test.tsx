@@ -153,6 +153,17 @@ describe("the player search", () => {
     ).toBeOnTheScreen();
   });
 
+  it("does not show an earlier search's results while offline", async () => {
+    apiMock.respond("searchPlayers", buildPage([buildPlayerListItem(DIEGO)]));
+    await renderApp("/friends");
+    await searchPlayers("diego");
+    await setOnline(false);
+
+    await searchPlayers("sara");
+
+    expect(screen.getByText("You’re offline")).toBeOnTheScreen();
+  });
+
   it("says when nobody matches", async () => {
     apiMock.respond("searchPlayers", buildPage([]));
     await renderApp("/friends");
