@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderApp } from "../testing";
+import { advanceTime, renderApp } from "../testing";
 import { type RenderOptions, routes } from "../testing/render-app";
 import { respondWithSampleData } from "../testing/sample-responses";
 
@@ -73,12 +73,22 @@ const CASES_BY_ROUTE_FILE: Record<string, RouteCase> = {
   },
 };
 
-afterEach(() => jest.mocked(console.error).mockRestore());
+type RenderedNode = string | { type: string; children: RenderedNode[] | null };
+
+/** A browser draws such text, but a phone does not. */
+function listTextOutsideText(tree: RenderedNode | RenderedNode[] | null): string[] {
+  return [tree ?? []].flat().flatMap((node) => {
+    if (typeof node === "string") return [node];
+    return node.type === "Text" ? [] : listTextOutsideText(node.children);
+  });
+}
 
 beforeEach(() => {
   // React Native reports a nested virtualised list or a missing key only through the console.
   jest.spyOn(console, "error");
 });
+
+afterEach(() => jest.mocked(console.error).mockRestore());
 
 it("has a case for every route file", () => {
   const routeFiles = routes.keys().filter((file) => !file.endsWith("/_layout.tsx"));
@@ -87,13 +97,17 @@ it("has a case for every route file", () => {
 });
 
 it.each(Object.entries(CASES_BY_ROUTE_FILE))(
-  "renders %s from a cold start",
+  "renders %s while loading and with its data",
   async (_file, { url, expectedText, options }) => {
-    respondWithSampleData();
+    const { realtime } = await renderApp(url, options);
+    const strayTextWhileLoading = listTextOutsideText(screen.toJSON());
 
-    await renderApp(url, options);
+    respondWithSampleData();
+    realtime.emit("resync");
+    await advanceTime(1);
 
     expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
+    expect([...strayTextWhileLoading, ...listTextOutsideText(screen.toJSON())]).toEqual([]);
     expect(console.error).not.toHaveBeenCalled();
   },
 );

@@ -2,6 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
+// `expo-router/testing-library` exports these too, but also replaces Reanimated with a mock that
+// lacks `useReducedMotion`.
 import { store as routerStore } from "expo-router/build/global-state/router-store";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 
@@ -57,8 +59,6 @@ export async function renderApp(
     <AppProviders apiUrl={API_URL} gateways={gateways}>
       <ExpoRoot context={routes} location={url} />
     </AppProviders>,
-    // A browser draws text outside `Text`, but a phone does not.
-    { unstable_validateStringsRenderedWithinText: true },
   );
   // Restoring the session, restoring the cache and the first responses each need a render.
   for (let renderIndex = 0; renderIndex < 3; renderIndex += 1) {
