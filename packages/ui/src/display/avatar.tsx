@@ -13,7 +13,7 @@ export interface AvatarPerson {
   photoUrl?: string | null;
 }
 
-function getInitials(name: string, initialCount: number): string {
+function formatInitials(name: string, initialCount: number): string {
   const initials = name.split(/\s+/).flatMap((word) => Array.from(word).slice(0, 1));
   return initials.slice(0, initialCount).join("").toUpperCase();
 }
@@ -62,7 +62,7 @@ export function Avatar({
         maxFontSizeMultiplier={1}
         style={{ color: foreground }}
       >
-        {getInitials(person.displayName, initialCount)}
+        {formatInitials(person.displayName, initialCount)}
       </Text>
       {/* Covers the initials, which stay visible while the photo loads or if it fails. */}
       {photoUri ? (

@@ -12,7 +12,7 @@ interface MedalRankProps {
 }
 
 export function MedalRank({ rank, hasMedal = true }: MedalRankProps): ReactElement {
-  const medalColor = hasMedal ? getMedalColor(rank) : undefined;
+  const rankColor = hasMedal ? getMedalColor(rank) : undefined;
 
   return (
     <YStack
@@ -21,12 +21,12 @@ export function MedalRank({ rank, hasMedal = true }: MedalRankProps): ReactEleme
       alignItems="center"
       justifyContent="center"
       borderRadius="$pill"
-      backgroundColor={`$${medalColor ?? "transparent"}`}
+      backgroundColor={`$${rankColor ?? "transparent"}`}
     >
       <Text
         variant="captionStrong"
         fontSize={13}
-        color={medalColor ? "$ink" : "$text"}
+        color={rankColor ? "$ink" : "$text"}
         maxFontSizeMultiplier={1.3}
       >
         {rank ?? "–"}

@@ -25,13 +25,13 @@ function getStepSizes(rank: number): { stepHeight: number; avatarSize: number } 
 
 function PodiumStep({ entry }: { entry: PodiumEntry | undefined }): ReactElement {
   const { stepHeight, avatarSize } = getStepSizes(entry?.rank ?? 3);
-  const medalColor = getMedalColor(entry?.rank ?? null) ?? "onHeroMuted";
+  const rankColor = getMedalColor(entry?.rank ?? null) ?? "onHeroMuted";
 
   return (
     <YStack flex={1} alignItems="center" gap={3}>
       {entry && (
         <>
-          <YStack padding={2} borderRadius="$pill" borderWidth={2} borderColor={`$${medalColor}`}>
+          <YStack padding={2} borderRadius="$pill" borderWidth={2} borderColor={`$${rankColor}`}>
             <Avatar person={entry.person} size={avatarSize} />
           </YStack>
           <Text variant="label" color="$onHero" numberOfLines={1}>
@@ -48,7 +48,7 @@ function PodiumStep({ entry }: { entry: PodiumEntry | undefined }): ReactElement
         borderTopRightRadius={14}
         backgroundColor="$heroRaised"
       >
-        <Text variant="stat" fontSize={18} lineHeight={23} color={`$${medalColor}`}>
+        <Text variant="stat" fontSize={18} lineHeight={23} color={`$${rankColor}`}>
           {entry?.rank ?? "–"}
         </Text>
         <Text variant="caption" color="$onHeroMuted" isTabular>

@@ -2,7 +2,7 @@ import type { PlayerSummary } from "@remontada/api-client";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { PlayerRow } from "../players/player-row";
+import { ProfileLinkRow } from "../players/profile-link-row";
 import { AnswerRequestButtons, CancelRequestButton } from "./friendship-buttons";
 
 interface FriendRequestRowProps {
@@ -14,7 +14,7 @@ export function FriendRequestRow({ player, direction }: FriendRequestRowProps): 
   const { t } = useTranslation();
 
   return (
-    <PlayerRow
+    <ProfileLinkRow
       player={player}
       subtitle={t(`friends.${direction}`)}
       subtitleLineCount={2}

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatLevel } from "../../format/levels";
-import { PlayerRow } from "../players/player-row";
+import { ProfileLinkRow } from "../players/profile-link-row";
 
 /** "Level 3.5 · Pádel Norte" */
 export function describePlayer({ level, clubName }: PlayerListItem, t: TFunction): string {
@@ -28,7 +28,7 @@ export function FriendRow({ player, actions }: FriendRowProps): ReactElement {
   );
 
   return (
-    <PlayerRow
+    <ProfileLinkRow
       player={player}
       subtitle={
         <>

@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PaginatedList } from "../../components/paginated-list";
-import { PlayerRow } from "../players/player-row";
+import { ProfileLinkRow } from "../players/profile-link-row";
 import { FriendRequestRow } from "./friend-request-row";
 import { describePlayer } from "./friend-row";
 import { AddFriendButton } from "./friendship-buttons";
@@ -18,10 +18,10 @@ function SearchResultRow({ player }: { player: PlayerListItem }): ReactElement {
 
   switch (player.friendship) {
     case "none":
-      return <PlayerRow {...rowProps} actions={<AddFriendButton player={player} />} />;
+      return <ProfileLinkRow {...rowProps} actions={<AddFriendButton player={player} />} />;
     case "friends":
       return (
-        <PlayerRow
+        <ProfileLinkRow
           {...rowProps}
           trailing={<Pill tone="success" icon={Check} label={t("friends.isFriend")} />}
         />

@@ -13,7 +13,7 @@ import { GuestsRow } from "../guests/guests-row";
 import { formatInviteCode } from "../invites/invite-code";
 import { EndSeasonRow } from "../seasons/end-season-row";
 import { ApprovalRow, RegenerateCodeRow, VisibilityRow } from "./access-rows";
-import { ClubRow, NameRow } from "./detail-rows";
+import { LeagueClubRow, NameRow } from "./detail-rows";
 import { DeleteLeagueRow } from "./exit-rows";
 import { StandingsPageSettings } from "./standings-page-settings";
 import { TransferAdminRow } from "./transfer-admin-row";
@@ -27,7 +27,7 @@ export function AdminSettings({ league }: { league: LeagueDetail }): ReactElemen
     <>
       <ListGroup>
         <NameRow league={league} />
-        <ClubRow league={league} />
+        <LeagueClubRow league={league} />
         <ListRow
           icon={Tag}
           title={t("leagues.form.category")}

@@ -38,7 +38,7 @@ export function NameRow({ league }: { league: LeagueDetail }): ReactElement {
   );
 }
 
-export function ClubRow({ league }: { league: LeagueDetail }): ReactElement {
+export function LeagueClubRow({ league }: { league: LeagueDetail }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const mutation = useUpdateLeague();

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { PaginatedList } from "../../components/paginated-list";
 import { TransferAdminDialog } from "../leagues/members/member-dialogs";
-import { MemberRow } from "../leagues/members/member-row";
+import { MembershipRow } from "../leagues/members/membership-row";
 import { useMembers } from "../leagues/members/use-members";
 
 interface CandidateListProps {
@@ -24,7 +24,7 @@ function CandidateList({ leagueId, onSelect }: CandidateListProps): ReactElement
       keyExtractor={(member) => member.player.id}
       header={<Note message={t("leagueSettings.transfer.rule")} />}
       renderItem={(member) => (
-        <MemberRow
+        <MembershipRow
           member={member}
           isDisabled={member.isAdmin || member.player.kind !== "account"}
           onPress={() => onSelect(member.player)}

@@ -19,6 +19,7 @@ import { useTranslation } from "react-i18next";
 import { PaginatedList } from "../../components/paginated-list";
 import { StackScreen } from "../../components/stack-screen";
 import { useDebouncedValue } from "../../hooks/use-debounced-value";
+import { formatClub } from "../clubs/format-club";
 import { usePublicLeagues } from "./use-public-leagues";
 
 function PublicLeagueRow({ league }: { league: LeagueSummary }): ReactElement {
@@ -29,7 +30,7 @@ function PublicLeagueRow({ league }: { league: LeagueSummary }): ReactElement {
   return (
     <ListRow
       leading={<IconTile icon={Trophy} />}
-      overline={club ? `${club.name} · ${club.city}` : undefined}
+      overline={club ? formatClub(club) : undefined}
       title={league.name}
       subtitle={`${t(`common.category.${league.category}`)} · ${t("leagues.playerCount", { count: league.memberCount })}`}
       trailing={

@@ -25,7 +25,7 @@ export function PreviewChanges({ players, rating }: PreviewChangesProps): ReactE
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
 
-  function renderPlayerRow(player: PlayerSummary): ReactElement | null {
+  function renderChangeRow(player: PlayerSummary): ReactElement | null {
     const change = findRatingChange(rating, player.id);
     if (change === undefined) return null;
     const { before, after, delta } = change;
@@ -59,5 +59,5 @@ export function PreviewChanges({ players, rating }: PreviewChangesProps): ReactE
     );
   }
 
-  return <ListGroup>{players.map(renderPlayerRow)}</ListGroup>;
+  return <ListGroup>{players.map(renderChangeRow)}</ListGroup>;
 }

@@ -42,7 +42,7 @@ interface PlayerPickerSheetProps extends PlayerListProps {
   header?: ReactNode;
 }
 
-function PlayerRow({
+function PlayerOptionRow({
   option: { player, globalRating },
   isSelected,
   onPress,
@@ -135,7 +135,7 @@ function PlayerList({
         }
         renderItem={({ item, index, section }) => (
           <ListGroupItem index={index} count={section.data.length}>
-            <PlayerRow
+            <PlayerOptionRow
               option={item}
               isSelected={selectedIds.includes(item.player.id)}
               onPress={() => {

@@ -30,7 +30,7 @@ export function RatingChangesTable({ match }: { match: MatchDetail }): ReactElem
     label: getScopeLabel(t, rating.scope, match.category),
   }));
 
-  function renderPlayerRow(player: PlayerSummary): ReactElement {
+  function renderChangeRow(player: PlayerSummary): ReactElement {
     const cells = columns.map(({ rating, label }) => ({
       label,
       delta: findRatingChange(rating, player.id)?.delta ?? 0,
@@ -79,7 +79,7 @@ export function RatingChangesTable({ match }: { match: MatchDetail }): ReactElem
           </Text>
         ))}
       </XStack>
-      {[...getTeam(match, winner), ...getTeam(match, getOppositeSide(winner))].map(renderPlayerRow)}
+      {[...getTeam(match, winner), ...getTeam(match, getOppositeSide(winner))].map(renderChangeRow)}
     </ListGroup>
   );
 }

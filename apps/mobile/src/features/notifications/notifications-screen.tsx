@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { PaginatedList } from "../../components/paginated-list";
 import { StackScreen } from "../../components/stack-screen";
-import { NotificationRow } from "./notification-row";
+import { NotificationFeedRow } from "./notification-feed-row";
 import { useNotificationFeed } from "./use-notification-feed";
 
 export function NotificationsScreen(): ReactElement {
@@ -20,7 +20,10 @@ export function NotificationsScreen(): ReactElement {
         query={query}
         keyExtractor={(notification) => notification.id}
         renderItem={(notification) => (
-          <NotificationRow notification={notification} isNew={newIds.includes(notification.id)} />
+          <NotificationFeedRow
+            notification={notification}
+            isNew={newIds.includes(notification.id)}
+          />
         )}
         errorTitle={t("notifications.loadError")}
         empty={

@@ -7,7 +7,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormatters } from "../../hooks/use-formatters";
-import { PlayerRow } from "./player-row";
+import { ProfileLinkRow } from "./profile-link-row";
 
 const RECORD_ICONS = { bestPartner: Handshake, mostBeaten: Target, toughestOpponent: Swords };
 
@@ -62,7 +62,7 @@ function RecordRow({
     );
   }
   return (
-    <PlayerRow
+    <ProfileLinkRow
       player={record.player}
       overline={label}
       trailing={<RecordPill kind={kind} record={record} />}

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useViewerId } from "../../stores/session";
-import { PlayerRow } from "../players/player-row";
+import { ProfileLinkRow } from "../players/profile-link-row";
 
 export function RankingListRow({
   row: { rank, player, rating, clubName },
@@ -17,7 +17,7 @@ export function RankingListRow({
   const caption = [isViewer && t("common.you"), rank === null ? t("rankings.unranked") : clubName];
 
   return (
-    <PlayerRow
+    <ProfileLinkRow
       player={player}
       aria-label={
         rank === null

@@ -7,7 +7,7 @@ import { getPageItems } from "../../../api/pagination";
 import { NextPageLink } from "../../../components/next-page-link";
 import { QueryBoundary } from "../../../components/query-boundary";
 import { RequestButtons } from "../../../components/request-buttons";
-import { MemberRow } from "./member-row";
+import { MembershipRow } from "./membership-row";
 import { useApproveMember, useMembers, useRemoveMember } from "./use-members";
 
 function JoinRequestRow({
@@ -28,7 +28,7 @@ function JoinRequestRow({
   );
 
   return (
-    <MemberRow
+    <MembershipRow
       member={member}
       actions={
         <RequestButtons

@@ -12,7 +12,7 @@ import { isViewerAdmin } from "../league-roles";
 import { useLeague } from "../use-league";
 import { JoinRequests } from "./join-requests";
 import { RemoveMemberDialog, TransferAdminDialog } from "./member-dialogs";
-import { MemberRow } from "./member-row";
+import { MembershipRow } from "./membership-row";
 import { useMembers } from "./use-members";
 
 type MemberOverlay = "actions" | "transfer" | "remove";
@@ -59,7 +59,7 @@ export function MemberList({ league }: { league: LeagueDetail }): ReactElement {
           </>
         }
         renderItem={(member) => (
-          <MemberRow
+          <MembershipRow
             member={member}
             actions={
               isAdmin &&

@@ -14,7 +14,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
 import { useViewerId } from "../../../stores/session";
-import { PlayerRow } from "../../players/player-row";
+import { ProfileLinkRow } from "../../players/profile-link-row";
 
 interface ColumnWidths {
   count: number;
@@ -78,7 +78,7 @@ export function StandingsTableRow({ row }: { row: StandingsRow }): ReactElement 
   } as const;
 
   return (
-    <PlayerRow
+    <ProfileLinkRow
       aria-label={describeRow(row, t)}
       player={row.player}
       subtitle={

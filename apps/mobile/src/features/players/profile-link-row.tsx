@@ -3,12 +3,12 @@ import { Avatar, ListRow, type ListRowProps } from "@remontada/ui";
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 
-interface PlayerRowProps extends Partial<ListRowProps> {
+interface ProfileLinkRowProps extends Partial<ListRowProps> {
   player: PlayerSummary;
 }
 
 /** A row with the player's avatar and name that opens their profile. */
-export function PlayerRow({ player, ...rowProps }: PlayerRowProps): ReactElement {
+export function ProfileLinkRow({ player, ...rowProps }: ProfileLinkRowProps): ReactElement {
   const router = useRouter();
 
   return (

@@ -29,12 +29,15 @@ const TILES: Partial<Record<NotificationKind, { icon: IconComponent; tone: Tone 
   guest_claim_rejected: { icon: Trophy, tone: "neutral" },
 };
 
-interface NotificationRowProps {
+interface NotificationFeedRowProps {
   notification: NotificationView;
   isNew: boolean;
 }
 
-export function NotificationRow({ notification, isNew }: NotificationRowProps): ReactElement {
+export function NotificationFeedRow({
+  notification,
+  isNew,
+}: NotificationFeedRowProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatDateTime, formatRelativeTime } = useFormatters();

@@ -3,27 +3,26 @@ import { type ListRowProps, Pill } from "@remontada/ui";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFormatters } from "../../../hooks/use-formatters";
+import { formatLevel } from "../../../format/levels";
 import { useViewerId } from "../../../stores/session";
-import { PlayerRow } from "../../players/player-row";
+import { ProfileLinkRow } from "../../players/profile-link-row";
 
-interface MemberRowProps extends Pick<ListRowProps, "actions" | "onPress" | "isDisabled"> {
+interface MembershipRowProps extends Pick<ListRowProps, "actions" | "onPress" | "isDisabled"> {
   member: LeagueMember;
 }
 
-export function MemberRow({ member, ...rowProps }: MemberRowProps): ReactElement {
+export function MembershipRow({ member, ...rowProps }: MembershipRowProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDecimal } = useFormatters();
   const viewerId = useViewerId();
   const { player, level, globalRating, isAdmin } = member;
 
   return (
-    <PlayerRow
+    <ProfileLinkRow
       player={player}
       subtitle={
         level === null
           ? t("leagues.role.guest")
-          : `${t("leagues.members.level", { level: formatDecimal(level, 1) })} · ${globalRating}`
+          : `${t("leagues.members.level", { level: formatLevel(level) })} · ${globalRating}`
       }
       trailing={isAdmin && <Pill tone="accent" label={t("leagues.role.admin")} />}
       {...rowProps}
