@@ -51,7 +51,7 @@ function buildWebServers({
         `npx expo export --platform web --max-workers 2 --output-dir "${EXPORT_DIRECTORY}" && ` +
         `npx sirv "${EXPORT_DIRECTORY}" --single --quiet --port ${APP_PORT}`,
       cwd: `${REPOSITORY_DIRECTORY}/dev/mobile`,
-      env: { EXPO_OFFLINE: "1", EXPO_PUBLIC_API_PORT: String(API_PORT) },
+      env: { EXPO_OFFLINE: "1" },
       url: APP_URL,
       timeout: 600_000,
     },

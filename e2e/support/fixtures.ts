@@ -1,7 +1,7 @@
 import { test as base, type BrowserContext, type Page } from "@playwright/test";
 
 import type { Account } from "./accounts";
-import { APP_URL } from "./environment";
+import { API_URL, APP_URL } from "./environment";
 
 export interface PhoneOptions {
   path?: string;
@@ -17,6 +17,7 @@ export type OpenPhone = (account: Account | null, options?: PhoneOptions) => Pro
 
 function buildStorage(account: Account | null, { language = "en", storage }: PhoneOptions) {
   const entries: Record<string, string> = {
+    "dev.apiUrl": API_URL,
     preferences: JSON.stringify({ state: { language, theme: "system" }, version: 0 }),
     ...(account && {
       "dev.sessionToken": account.token,
