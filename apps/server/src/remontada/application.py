@@ -37,9 +37,13 @@ from remontada.rankings.router import router as rankings_router
 from remontada.scheduling.router import router as scheduling_router
 from remontada.stats.router import router as stats_router
 
-# The first match wins, so /players/me must precede /players/{player_id}.
+# Routers are tried in order, so the busiest come first, and /players/me must precede
+# /players/{player_id}.
 ROUTERS: list[APIRouter] = [
     health_router,
+    rankings_router,
+    matches_router,
+    home_router,
     session_router,
     callback_router,
     app_link_router,
@@ -54,10 +58,7 @@ ROUTERS: list[APIRouter] = [
     notification_feed_router,
     notifications_router,
     emails_router,
-    matches_router,
-    rankings_router,
     stats_router,
-    home_router,
     guests_router,
     imports_router,
     moderation_router,
