@@ -49,6 +49,9 @@ export function getErrorMessage(error: unknown): string {
 
 /** Whether the API reported that the item does not exist or is hidden from the viewer. */
 export function isNotFoundError(error: unknown): boolean {
+  if (!isAxiosError(error)) {
+    return false;
+  }
   const { status, code } = parseApiError(error);
   return code !== null && (status === 403 || status === 404);
 }

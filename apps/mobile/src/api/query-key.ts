@@ -1,6 +1,5 @@
 import type * as api from "@remontada/api-client";
 import type { QueryKey } from "@tanstack/react-query";
-import { z } from "zod";
 
 type ExtractOperationId<Name> = Name extends `${string}InfiniteQueryKey`
   ? never
@@ -11,16 +10,19 @@ type ExtractOperationId<Name> = Name extends `${string}InfiniteQueryKey`
 /** The id of any GET operation in the OpenAPI file. */
 export type QueryOperationId = ExtractOperationId<keyof typeof api>;
 
-const parametersSchema = z.record(z.string(), z.unknown()).default({});
-const requestSchema = z.object({
-  _id: z.string(),
-  path: parametersSchema,
-  query: parametersSchema,
-});
+/** The first element of a generated query key. */
+interface QueryRequest {
+  _id: string;
+  path?: Record<string, unknown>;
+  query?: Record<string, unknown>;
+}
 
-type QueryRequest = z.infer<typeof requestSchema>;
+// Not a zod schema: the persister checks every cached query after each change to any of them.
+function isQueryRequest(value: unknown): value is QueryRequest {
+  return typeof value === "object" && value !== null && "_id" in value;
+}
 
 /** Returns the request in a generated query key, or undefined for any other key. */
-export function parseQueryKey(queryKey: QueryKey): QueryRequest | undefined {
-  return requestSchema.safeParse(queryKey[0]).data;
+export function parseQueryKey([request]: QueryKey): QueryRequest | undefined {
+  return isQueryRequest(request) ? request : undefined;
 }
