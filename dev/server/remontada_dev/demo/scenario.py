@@ -21,7 +21,8 @@ from remontada_dev.demo.roster import ANA, DIEGO, IKER, LUCIA, MARCO, NORA, SARA
 from remontada_dev.demo.simulation import simulate_score
 
 # With this seed Lucía is second in Thursday Crew, and her pending result takes her to first.
-RANDOM_SEED = 197
+# Her best partner, most beaten opponent and toughest opponent are three different players.
+RANDOM_SEED = 1084
 HISTORY_WEEK_COUNT = 20
 SECOND_SEASON_WEEK_COUNT = 10
 PUBLIC_LEAGUE_WEEK_COUNT = 6
@@ -102,7 +103,6 @@ class DemoScenario:
                 self.builder.start_season(THURSDAY_CREW, "Season 2")
             thursday = first_recent_thursday - remaining_week_count * WEEK
             self.play_week(thursday, remaining_week_count=remaining_week_count)
-        self.builder.session.execute(update(Notification).values(read_at=get_current_time()))
 
     def create_unanswered_items(self) -> None:
         builder, evening = self.builder, self.this_evening
@@ -125,6 +125,8 @@ class DemoScenario:
             self.get_next_thursday(evening),
             accepted_by=[MARCO, IKER, NORA],
         )
+        # Only the notifications after this point stay unread.
+        builder.session.execute(update(Notification).values(read_at=get_current_time()))
         builder.request_membership(roster.NORTE_LEAGUE, roster.SERGIO)
         builder.request_friendship(LUCIA, roster.ELENA)
         builder.request_friendship(roster.PABLO, LUCIA)
