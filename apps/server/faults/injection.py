@@ -3,12 +3,14 @@
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from time import sleep
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import func, select, text
 
 from faults.deployment import CELERY_NAME
 from faults.processes import JOB_INTERVAL_SECONDS
+from remontada.matches import confirmation
+from remontada.notifications import listener
 from remontada.notifications.events import (
     NOTIFY_CHANNEL,
     DeliverEvent,
@@ -27,6 +29,9 @@ PING_BATCH_COUNT = 800
 PING_BATCH_SIZE = MAX_QUEUED_MESSAGES // 2
 
 NOTIFY_QUERY = text("SELECT pg_notify(:channel, unnest(CAST(:payloads AS text[])))")
+TERMINATE_QUERY = text(
+    "SELECT pg_terminate_backend(pid, 500) FROM pg_stat_activity WHERE application_name = :name"
+)
 BLOCKED_WRITER_QUERY = text("""
     SELECT application_name FROM pg_stat_activity JOIN pg_locks USING (pid)
     WHERE :blocker_pid = ANY(pg_blocking_pids(pid))
@@ -62,11 +67,11 @@ def kill_api_worker(scenario):
     deployment, match = scenario.deployment, scenario.log_match()
     with ThreadPoolExecutor(1) as executor:
         with pause_confirmation(deployment, [match]) as wait_for_pause:
-            confirmation = executor.submit(confirm_match, scenario.players[2], match)
+            response = executor.submit(confirm_match, scenario.players[2], match)
             worker_name = wait_for_pause()
             scenario.make_jobs_due()
             deployment.kill_api_worker(worker_name)
-        confirmation.result()
+        response.result()
     deployment.start_api_worker(worker_name)
 
 
@@ -83,6 +88,21 @@ def restart_postgres(scenario):
     scenario.make_jobs_due()
     with scenario.deployment.postgres.simulate_outage():
         sleep(OUTAGE_SECONDS)
+
+
+def disconnect_listeners(scenario):
+    """Lose an event for certain. A restart of PostgreSQL loses one only by chance."""
+    match = scenario.log_match()
+    scenario.make_jobs_due()
+    scenario.workload.wait_for_progress()
+    with scenario.deployment.session_factory.begin() as session:
+        confirmation.confirm_match(
+            session,
+            match_id=UUID(match["id"]),
+            player_id=UUID(scenario.players[2].id),
+            revision=match["revision"],
+        )
+        session.execute(TERMINATE_QUERY, {"name": listener.APPLICATION_NAME})
 
 
 def restart_redis(scenario):
@@ -122,6 +142,7 @@ FAULTS = {
     "API kill": kill_api_worker,
     "Celery kill": kill_celery_worker,
     "PostgreSQL restart": restart_postgres,
+    "Listener disconnect": disconnect_listeners,
     "Redis restart": restart_redis,
     "Socket stall": stall_socket_client,
 }
