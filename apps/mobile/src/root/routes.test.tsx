@@ -83,12 +83,14 @@ function listTextOutsideText(tree: RenderedNode | RenderedNode[] | null): string
   });
 }
 
+let consoleErrorSpy: jest.SpyInstance;
+
 beforeEach(() => {
   // React Native reports a nested virtualised list or a missing key only through the console.
-  jest.spyOn(console, "error");
+  consoleErrorSpy = jest.spyOn(console, "error");
 });
 
-afterEach(() => jest.mocked(console.error).mockRestore());
+afterEach(() => consoleErrorSpy.mockRestore());
 
 it("has a case for every route file", () => {
   const routeFiles = routes.keys().filter((file) => !file.endsWith("/_layout.tsx"));
@@ -108,6 +110,6 @@ it.each(Object.entries(CASES_BY_ROUTE_FILE))(
 
     expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
     expect([...strayTextWhileLoading, ...listTextOutsideText(screen.toJSON())]).toEqual([]);
-    expect(console.error).not.toHaveBeenCalled();
+    expect(consoleErrorSpy).not.toHaveBeenCalled();
   },
 );
