@@ -9,8 +9,8 @@ import { useTranslation } from "react-i18next";
 
 import { FormSegmentedField, FormTextField } from "../../components/form-fields";
 import { FormScreen } from "../../components/form-screen";
+import { CATEGORIES } from "../../format/categories";
 import { ClubField } from "../clubs/club-field";
-import { CATEGORIES } from "./league-schemas";
 import { useCreateLeagueForm } from "./use-create-league-form";
 
 export function CreateLeagueScreen(): ReactElement {

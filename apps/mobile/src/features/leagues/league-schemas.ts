@@ -1,9 +1,8 @@
 import type { ClubSummary } from "@remontada/api-client";
 import { z } from "zod";
 
+import { CATEGORIES } from "../../format/categories";
 import { createNameSchema } from "../../format/name-schema";
-
-export const CATEGORIES = ["open", "men", "women", "mixed"] as const;
 
 export const leagueNameSchema = createNameSchema(3, 40, "leagues.form.nameLength");
 export const seasonNameSchema = createNameSchema(1, 40, "seasons.nameLength");

@@ -1,7 +1,6 @@
 import { Picker } from "@react-native-picker/picker";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { Platform } from "react-native";
 
 import {
   advanceTime,
@@ -72,7 +71,7 @@ describe("settings", () => {
     await pressButton(/Remind me/);
 
     fireEvent(screen.UNSAFE_getByType(Picker), "valueChange", "1440");
-    await (Platform.OS === "ios" ? pressButton("Done") : advanceTime(1));
+    await pressButton("Done");
 
     expect(apiMock.getRequests("updateOwnSettings")[0]?.body).toEqual({ reminderMinutes: 1440 });
   });
@@ -93,10 +92,7 @@ describe("settings", () => {
     await setSwitch("Match reminders", false);
 
     expect(screen.getByText(/You’re offline\. Connect/)).toBeOnTheScreen();
-    expect(screen.getByLabelText("Match reminders")).toHaveProp(
-      Platform.OS === "ios" ? "value" : "on",
-      true,
-    );
+    expect(screen.getByLabelText("Match reminders")).toHaveProp("value", true);
   });
 
   it("shares the player's data as a CSV file", async () => {
