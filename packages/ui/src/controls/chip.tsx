@@ -9,6 +9,9 @@ import { Touchable, type TouchableProps } from "../primitives/touchable";
 import { spacing } from "../theme/metrics";
 import type { OptionControlProps } from "./option";
 
+/** Leaves part of the next chip in view on the narrowest phone. */
+const MAX_GROUPED_CHIP_WIDTH = 220;
+
 interface ChipProps extends Pick<TouchableProps, "role" | "aria-label" | "aria-checked"> {
   label: string;
   onPress: () => void;
@@ -16,6 +19,7 @@ interface ChipProps extends Pick<TouchableProps, "role" | "aria-label" | "aria-c
   icon?: IconComponent;
   /** Marks a chip that opens a picker. */
   hasChevron?: boolean;
+  maxWidth?: number;
 }
 
 export function Chip({
@@ -24,6 +28,7 @@ export function Chip({
   isSelected = false,
   icon,
   hasChevron = false,
+  maxWidth = 280,
   ...accessibilityProps
 }: ChipProps): ReactElement {
   const foreground = isSelected ? "background" : "text";
@@ -32,7 +37,7 @@ export function Chip({
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, { maxWidth }]}
       {...accessibilityProps}
     >
       <XStack
@@ -76,6 +81,7 @@ export function ChipGroup<Value extends string>({
             role="radio"
             aria-checked={option.value === value}
             label={option.label}
+            maxWidth={MAX_GROUPED_CHIP_WIDTH}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
           />
@@ -87,7 +93,7 @@ export function ChipGroup<Value extends string>({
 
 const styles = StyleSheet.create({
   // The padding extends the 36-point chip to a 44-point target.
-  target: { paddingVertical: 4, flexShrink: 1, maxWidth: 280 },
+  target: { paddingVertical: 4, flexShrink: 1 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen, marginVertical: -4 },
   group: { flexDirection: "row", gap: 6, paddingHorizontal: spacing.screen },
 });

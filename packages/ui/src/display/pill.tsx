@@ -16,6 +16,7 @@ export function Pill({ label, tone = "neutral", icon }: PillProps): ReactElement
 
   return (
     <XStack
+      position="relative"
       minHeight={23}
       maxWidth="100%"
       paddingHorizontal={9}

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { HeroCard } from "../layout/card";
 import { SpokenSummary } from "../primitives/spoken-summary";
 import { Text } from "../primitives/text";
+import { useIsNarrow } from "../primitives/use-is-narrow";
 import { getMedalColor } from "../theme/colors";
 import { Avatar, type AvatarPerson } from "./avatar";
 
@@ -67,10 +68,17 @@ interface PodiumProps {
 }
 
 export function Podium({ entries: [first, second, third], label }: PodiumProps): ReactElement {
+  const isNarrow = useIsNarrow();
+
   return (
     <SpokenSummary label={label}>
-      <HeroCard courtLines="none" paddingHorizontal={18} paddingTop={14} paddingBottom={0}>
-        <XStack gap={8} alignItems="flex-end">
+      <HeroCard
+        courtLines="none"
+        paddingHorizontal={isNarrow ? 10 : 18}
+        paddingTop={14}
+        paddingBottom={0}
+      >
+        <XStack gap={isNarrow ? 6 : 8} alignItems="flex-end">
           <PodiumStep entry={second} />
           <PodiumStep entry={first} />
           <PodiumStep entry={third} />

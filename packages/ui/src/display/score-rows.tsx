@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { SpokenSummary } from "../primitives/spoken-summary";
 import { Text } from "../primitives/text";
+import { useIsNarrow } from "../primitives/use-is-narrow";
 import { type AvatarPerson, AvatarStack } from "./avatar";
 
 export interface ScoreTeam {
@@ -14,10 +15,12 @@ export interface ScoreTeam {
 }
 
 function ScoreRow({ team, opponent }: { team: ScoreTeam; opponent: ScoreTeam }): ReactElement {
+  const isNarrow = useIsNarrow();
+
   return (
-    <XStack gap={8} alignItems="center">
+    <XStack gap={isNarrow ? 6 : 8} alignItems="center">
       <AvatarStack people={team.people} />
-      <Text flex={1} fontFamily={team.isWinner ? "$bold" : "$body"} numberOfLines={1}>
+      <Text flex={1} fontFamily={team.isWinner ? "$bold" : "$body"} numberOfLines={2}>
         {team.name}
       </Text>
       {team.games.map((gameCount, setIndex) => {
@@ -28,7 +31,7 @@ function ScoreRow({ team, opponent }: { team: ScoreTeam; opponent: ScoreTeam }):
             variant="heading"
             fontFamily={hasWonSet ? "$extrabold" : "$semibold"}
             color={hasWonSet ? "$text" : "$muted"}
-            minWidth={24}
+            minWidth={isNarrow ? 18 : 24}
             textAlign="center"
             isTabular
           >

@@ -5,7 +5,10 @@ import type { ReactElement } from "react";
 import { TextLink } from "../controls/text-link";
 import { Icon, type IconComponent } from "../primitives/icon";
 import { Text } from "../primitives/text";
+import { useIsNarrow } from "../primitives/use-is-narrow";
 import { type Tone, toneColors } from "../theme/colors";
+
+const MAX_INLINE_MESSAGE_LENGTH = 40;
 
 interface BannerProps {
   message: string;
@@ -23,6 +26,9 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { background, foreground } = toneColors[tone];
+  // Beside the action, a long message would wrap into a column of single words.
+  const isActionBelow = useIsNarrow() && message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const actionLink = action && <TextLink {...action} color={foreground} isUnderlined />;
 
   return (
     <XStack
@@ -47,12 +53,13 @@ export function Banner({
         >
           {message}
         </Text>
+        {actionLink && isActionBelow && (
+          <XStack marginTop={-8} marginBottom={-12}>
+            {actionLink}
+          </XStack>
+        )}
       </YStack>
-      {action && (
-        <YStack maxWidth="35%">
-          <TextLink {...action} color={foreground} isUnderlined />
-        </YStack>
-      )}
+      {actionLink && !isActionBelow && <YStack maxWidth="35%">{actionLink}</YStack>}
     </XStack>
   );
 }

@@ -89,7 +89,7 @@ export function ListRow({
       </YStack>
       {value ? (
         <YStack maxWidth="48%">
-          <Text color="$muted" textAlign="right" numberOfLines={2}>
+          <Text color="$muted" textAlign="right">
             {value}
           </Text>
         </YStack>

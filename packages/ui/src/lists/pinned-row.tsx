@@ -3,33 +3,42 @@ import type { ReactElement, ReactNode } from "react";
 
 import { useColors } from "../theme/use-colors";
 
-interface PinnedRowProps {
-  /** Distance from the bottom of the parent. */
-  bottom?: number;
-  children: ReactNode;
-}
-
 /** Floats a row over the bottom of the list that precedes it. */
-export function PinnedRow({ bottom = 8, children }: PinnedRowProps): ReactElement {
+export function PinnedRow({ children }: { children: ReactNode }): ReactElement {
   const colors = useColors();
 
   return (
     <YStack
       position="absolute"
-      left="$screen"
-      right="$screen"
-      bottom={bottom}
-      borderRadius="$card"
-      style={{ boxShadow: `0 4px 16px ${colors.shadow}` }}
+      left={0}
+      right={0}
+      bottom={0}
+      paddingHorizontal="$screen"
+      paddingBottom={8}
     >
+      {/* Hides the strip of list that would show below the row. */}
       <YStack
-        overflow="hidden"
+        position="absolute"
+        left={0}
+        right={0}
+        bottom={0}
+        height={32}
+        backgroundColor="$background"
+      />
+      <YStack
+        position="relative"
         borderRadius="$card"
-        borderWidth={1}
-        borderColor="$primary"
-        backgroundColor="$surface"
+        style={{ boxShadow: `0 4px 16px ${colors.shadow}` }}
       >
-        {children}
+        <YStack
+          overflow="hidden"
+          borderRadius="$card"
+          borderWidth={1}
+          borderColor="$primary"
+          backgroundColor="$surface"
+        >
+          {children}
+        </YStack>
       </YStack>
     </YStack>
   );

@@ -35,7 +35,7 @@ export function SwitchRow({
           onValueChange={onChange}
           disabled={isDisabled}
           hitSlop={12}
-          trackColor={{ false: colors.muted, true: colors.primary }}
+          trackColor={{ false: colors.switchTrack, true: colors.primary }}
           {...thumbColors}
         />
       }

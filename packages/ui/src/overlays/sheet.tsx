@@ -96,7 +96,7 @@ function SheetPanel({
             gap={8}
             alignItems="center"
           >
-            <Heading variant="subtitle" flex={1} numberOfLines={2}>
+            <Heading variant="subtitle" flex={1} paddingVertical={9} numberOfLines={2}>
               {title}
             </Heading>
             <IconButton variant="plain" icon={X} label={labels.close} onPress={onClose} />

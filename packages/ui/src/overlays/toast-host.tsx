@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconTile } from "../display/tiles";
 import { Text } from "../primitives/text";
 import { useEntranceProgress } from "../primitives/use-entrance-progress";
-import { durations, spacing } from "../theme/metrics";
+import { durations } from "../theme/metrics";
 import { useColors } from "../theme/use-colors";
 import { dismissToast, registerOverlayHost, type Toast, useToastStore } from "./toast-store";
 
@@ -36,7 +36,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
   }, [toast, duration]);
 
   return (
-    <Animated.View style={[styles.position, { top: insets.top + 8 }, entranceStyle]}>
+    <Animated.View style={[styles.position, { top: insets.top + 2 }, entranceStyle]}>
       <XStack
         padding={10}
         paddingRight={16}
@@ -78,8 +78,8 @@ const styles = StyleSheet.create({
   // Touches pass through, so a toast never blocks the header beneath it.
   position: {
     position: "absolute",
-    left: spacing.screen,
-    right: spacing.screen,
+    left: 8,
+    right: 8,
     pointerEvents: "none",
   },
 });
