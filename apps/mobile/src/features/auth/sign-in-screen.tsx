@@ -8,6 +8,7 @@ import {
   SegmentedTabs,
   Text,
   TextLink,
+  Theme,
   useIsNarrow,
   XStack,
   YStack,
@@ -50,12 +51,15 @@ export function SignInScreen(): ReactElement {
           paddingHorizontal={24}
         >
           <YStack alignSelf="flex-end" width={104} marginRight={-8}>
-            <SegmentedTabs
-              label={t("auth.language")}
-              options={LANGUAGE_OPTIONS}
-              value={language}
-              onChange={setLanguage}
-            />
+            {/* The screen is navy in both themes. */}
+            <Theme name="light">
+              <SegmentedTabs
+                label={t("auth.language")}
+                options={LANGUAGE_OPTIONS}
+                value={language}
+                onChange={setLanguage}
+              />
+            </Theme>
           </YStack>
 
           <YStack
@@ -92,7 +96,7 @@ export function SignInScreen(): ReactElement {
           <XStack
             flexWrap="wrap"
             columnGap={isNarrow ? 12 : 20}
-            marginHorizontal={-20}
+            marginHorizontal={-12}
             justifyContent="center"
             marginTop={-6}
           >

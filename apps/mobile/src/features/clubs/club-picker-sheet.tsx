@@ -95,6 +95,7 @@ export function ClubPickerSheet({
             searchText={searchText}
             onSearchTextChange={setSearchText}
             suggestedClubs={suggestedClubs}
+            hasSuggestions={mode === "pick"}
             onSelect={selectClub}
           />
         )}

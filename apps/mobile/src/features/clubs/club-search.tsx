@@ -13,6 +13,8 @@ interface ClubSearchProps {
   searchText: string;
   onSearchTextChange: (text: string) => void;
   suggestedClubs: readonly ClubSummary[];
+  /** False lists only the search results, without the suggestions and "No club". */
+  hasSuggestions: boolean;
   onSelect: (club: ClubSummary | null) => void;
 }
 
@@ -20,6 +22,7 @@ export function ClubSearch({
   searchText,
   onSearchTextChange,
   suggestedClubs,
+  hasSuggestions,
   onSelect,
 }: ClubSearchProps): ReactElement {
   const { t } = useTranslation();
@@ -61,7 +64,7 @@ export function ClubSearch({
         query={clubs}
         renderItem={renderClub}
         keyExtractor={(club) => club.id}
-        header={query === "" ? suggestions : null}
+        header={hasSuggestions && query === "" ? suggestions : null}
         empty={
           <EmptyState
             variant="screen"

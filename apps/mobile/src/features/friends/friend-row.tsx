@@ -1,5 +1,5 @@
 import type { PlayerListItem } from "@remontada/api-client";
-import { Text } from "@remontada/ui";
+import { Text, XStack } from "@remontada/ui";
 import type { TFunction } from "i18next";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -22,10 +22,6 @@ interface FriendRowProps {
 
 export function FriendRow({ player, actions }: FriendRowProps): ReactElement {
   const { t } = useTranslation();
-  // The non-breaking space keeps a category and its rating on one line.
-  const categoryRatings = player.categoryRatings.map(
-    ({ category, rating }) => `${t(`common.category.${category}`)}\u00a0${rating}`,
-  );
 
   return (
     <ProfileLinkRow
@@ -35,11 +31,16 @@ export function FriendRow({ player, actions }: FriendRowProps): ReactElement {
           <Text variant="caption" color="$muted" numberOfLines={1}>
             {describePlayer(player, t)}
           </Text>
-          {categoryRatings.length > 0 && (
-            <Text variant="caption" fontFamily="$semibold" fontSize={11} color="$muted">
-              {categoryRatings.join("\u00a0· ")}
-            </Text>
-          )}
+          <XStack flexWrap="wrap" columnGap={10}>
+            {player.categoryRatings.map(({ category, rating }) => (
+              <Text key={category} variant="caption" fontSize={11} color="$muted">
+                {t(`common.category.${category}`)}{" "}
+                <Text variant="captionStrong" fontSize={11}>
+                  {rating}
+                </Text>
+              </Text>
+            ))}
+          </XStack>
         </>
       }
       trailing={

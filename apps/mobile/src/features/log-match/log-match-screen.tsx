@@ -1,5 +1,5 @@
 import type { MatchOptions, MatchView } from "@remontada/api-client";
-import { Skeleton, SkeletonGroup, XStack } from "@remontada/ui";
+import { Card, Skeleton, SkeletonGroup, SkeletonRows, XStack, YStack } from "@remontada/ui";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -27,7 +27,20 @@ const SKELETON = (
       <Skeleton width={120} height={36} borderRadius="$pill" />
       <Skeleton width={84} height={36} borderRadius="$pill" />
     </XStack>
-    <Skeleton height={214} borderRadius="$card" />
+    <Card gap={14}>
+      <Skeleton width="45%" />
+      {[0, 1].map((teamIndex) => (
+        <XStack key={teamIndex} height={70} gap={4} alignItems="center">
+          <YStack flex={1} gap={12}>
+            <Skeleton width="80%" height={26} borderRadius="$pill" />
+            <Skeleton width="65%" height={26} borderRadius="$pill" />
+          </YStack>
+          {[0, 1, 2].map((setIndex) => (
+            <Skeleton key={setIndex} width={44} height={46} borderRadius="$field" />
+          ))}
+        </XStack>
+      ))}
+    </Card>
     <Skeleton width="60%" marginVertical={4} />
     {[0, 1].map((rowIndex) => (
       <XStack key={rowIndex} gap={8}>
@@ -36,7 +49,7 @@ const SKELETON = (
         ))}
       </XStack>
     ))}
-    <Skeleton height={110} borderRadius="$card" />
+    <SkeletonRows rowCount={2} />
   </SkeletonGroup>
 );
 

@@ -41,7 +41,7 @@ export function PreviewChanges({ players, rating }: PreviewChangesProps): ReactE
       >
         <ListRow
           title={isNarrow ? getShortName(player) : player.displayName}
-          titleLineCount={1}
+          titleLineCount={2}
           leading={!isNarrow && <Avatar person={player} />}
           trailing={
             <XStack gap={10} alignItems="center">

@@ -1,4 +1,4 @@
-import { FieldError, Text, TextLink, XStack, YStack } from "@remontada/ui";
+import { FieldError, Text, TextLink, useIsNarrow, XStack, YStack } from "@remontada/ui";
 import { selectionAsync } from "expo-haptics";
 import { type ReactElement, useState } from "react";
 import { type Control, useController } from "react-hook-form";
@@ -34,6 +34,7 @@ interface ScoreFieldProps {
 /** The score grid and its keypad. It alone subscribes to the score, so a key renders nothing else. */
 export function ScoreField({ control, teams, playersError }: ScoreFieldProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { field, formState } = useController({ control, name: "sets" });
   const [activeCell, setActiveCell] = useState(FIRST_CELL);
   const [submitCountAtLastEdit, setSubmitCountAtLastEdit] = useState(0);
@@ -83,7 +84,7 @@ export function ScoreField({ control, teams, playersError }: ScoreFieldProps): R
         onSelectCell={setActiveCell}
       />
       {/* An error replaces the prompt, so that the keys never move under a thumb. */}
-      <XStack minHeight={44} gap={12} alignItems="center">
+      <XStack minHeight={isNarrow ? 56 : 44} gap={12} alignItems="center">
         <YStack flex={1}>
           {errorMessage === undefined ? (
             <Text variant="label" aria-live="polite" numberOfLines={2}>

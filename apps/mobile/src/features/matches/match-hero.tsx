@@ -4,6 +4,7 @@ import {
   HeroCard,
   SpokenSummary,
   Text,
+  Theme,
   useIsNarrow,
   XStack,
   YStack,
@@ -48,7 +49,10 @@ export function MatchHero({ match }: { match: MatchView }): ReactElement {
   return (
     <HeroCard courtLines="centered" paddingHorizontal={16} paddingBottom={26} gap={12}>
       <XStack justifyContent="center">
-        <MatchStatusPill match={match} />
+        {/* The dark theme's pills have too little contrast with navy. */}
+        <Theme name="light">
+          <MatchStatusPill match={match} />
+        </Theme>
       </XStack>
       <SpokenSummary label={formatResultSummary(t, match)} style={{ gap: 12 }}>
         <XStack justifyContent="center" flexWrap="wrap" columnGap={20}>

@@ -5,6 +5,7 @@ import {
   SpokenSummary,
   Text,
   Touchable,
+  useIsNarrow,
   XStack,
   YStack,
 } from "@remontada/ui";
@@ -24,8 +25,11 @@ export function MatchResultRow({ match }: { match: MatchView }): ReactElement {
   const router = useRouter();
   const { formatDay } = useFormatters();
   const { contextName, deadline, waitingFor } = useMatchCaptions(match);
-  const description =
-    match.playedAt === null ? contextName : `${formatDay(match.playedAt)} · ${contextName}`;
+  // Beside a status pill, a narrow row needs two lines, and breaks between the day and the league.
+  const separator = useIsNarrow() && match.status !== "confirmed" ? "\n" : " · ";
+  const description = [match.playedAt && formatDay(match.playedAt), contextName]
+    .filter(Boolean)
+    .join(separator);
 
   return (
     <Touchable onPress={() => router.navigate(`/matches/${match.id}`)}>

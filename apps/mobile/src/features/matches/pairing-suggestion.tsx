@@ -27,7 +27,7 @@ function TeamChance({ team, percent }: { team: PlayerSummary[]; percent: number 
     <SpokenSummary label={t("matches.pairing.chance", { team: name, chance })}>
       <XStack gap={8} alignItems="center">
         <AvatarStack people={team} size={26} />
-        <Text flex={1} numberOfLines={1}>
+        <Text flex={1} numberOfLines={2}>
           {name}
         </Text>
         <Text variant="number">{chance}</Text>

@@ -62,6 +62,7 @@ function PlayerOptionRow({
         isGuest ? `${player.displayName}, ${t("matches.picker.guest")}` : player.displayName
       }
       title={player.displayName}
+      titleLineCount={2}
       leading={<Avatar person={player} />}
       value={isGuest ? undefined : String(globalRating)}
       isHighlighted={isSelected}

@@ -45,6 +45,7 @@ export function ReportSheet({ subject, isOpen, onClose }: ReportSheetProps): Rea
         control={control}
         name="comment"
         label={t("moderation.report.comment")}
+        placeholder={t("moderation.report.commentPlaceholder")}
         returnKeyType="done"
       />
     </Sheet>

@@ -67,10 +67,9 @@ export function NotificationFeedRow({
         actor: actor?.displayName ?? t("notifications.unknownActor"),
       })}
       titleLineCount={4}
-      overline={[scheduledAt && formatDateTime(scheduledAt), league?.name]
-        .filter(Boolean)
-        .join(" · ")}
-      subtitle={formatRelativeTime(createdAt)}
+      overline={scheduledAt ? formatDateTime(scheduledAt) : undefined}
+      subtitle={[formatRelativeTime(createdAt), league?.name].filter(Boolean).join(" · ")}
+      subtitleLineCount={2}
       trailing={
         isNew && (
           <YStack

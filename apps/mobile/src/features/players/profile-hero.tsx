@@ -62,11 +62,11 @@ export function ProfileHero({ player }: { player: PlayerProfile }): ReactElement
   const { homeClub, rank } = player;
 
   return (
-    <HeroCard gap={16} paddingHorizontal={isNarrow ? 16 : 20}>
-      <XStack gap={12} alignItems="center">
-        <Avatar person={player} size={isNarrow ? 52 : 64} />
+    <HeroCard gap={16} paddingHorizontal={isNarrow ? 14 : 20}>
+      <XStack gap={isNarrow ? 10 : 12} alignItems="center">
+        <Avatar person={player} size={isNarrow ? 48 : 64} />
         <YStack flex={1} gap={2}>
-          <Heading variant="subtitle" color="$onHero" numberOfLines={3}>
+          <Heading variant={isNarrow ? "heading" : "subtitle"} color="$onHero" numberOfLines={3}>
             {player.displayName}
           </Heading>
           <Text variant="caption" color="$onHeroMuted">

@@ -15,6 +15,7 @@ export function ProfileLinkRow({ player, ...rowProps }: ProfileLinkRowProps): Re
     <ListRow
       leading={<Avatar person={player} size={38} />}
       title={player.displayName}
+      titleLineCount={2}
       onPress={() => router.navigate(`/players/${player.id}`)}
       {...rowProps}
     />

@@ -19,6 +19,7 @@ export function RankingListRow({
   return (
     <ProfileLinkRow
       player={player}
+      titleLineCount={1}
       aria-label={
         rank === null
           ? t("rankings.unrankedRow", { name })

@@ -17,7 +17,7 @@ function BlockedPlayerRow({ player }: { player: PlayerSummary }): ReactElement {
     <ListRow
       leading={<Avatar person={player} />}
       title={player.displayName}
-      titleLineCount={2}
+      titleLineCount={4}
       actions={
         <Button
           variant="soft"

@@ -15,6 +15,7 @@ export const moderation = {
     },
     reasonRequired: "Choose a reason.",
     comment: "Details (optional)",
+    commentPlaceholder: "What happened?",
     commentTooLong: "Use 500 characters or fewer.",
     submit: "Send report",
     sent: "Report sent. Thanks for telling us.",

@@ -17,6 +17,7 @@ export const moderation: typeof english = {
     },
     reasonRequired: "Elige un motivo.",
     comment: "Detalles (opcional)",
+    commentPlaceholder: "¿Qué ha pasado?",
     commentTooLong: "Usa 500 caracteres como máximo.",
     submit: "Enviar denuncia",
     sent: "Denuncia enviada. Gracias por avisarnos.",
