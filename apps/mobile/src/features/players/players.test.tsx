@@ -225,6 +225,24 @@ describe("another player's profile", () => {
     },
   );
 
+  it("opens a guest on their latest season", async () => {
+    await renderOtherProfile({ kind: "guest", seasons: [SEASON, { ...SEASON, id: "season-1" }] });
+
+    expect(apiMock.getRequests("getPlayerStatistics").at(-1)?.query).toEqual({
+      seasonId: SEASON.id,
+    });
+  });
+
+  it("still offers all time for a guest", async () => {
+    await renderOtherProfile({ kind: "guest", seasons: [SEASON] });
+
+    await pressButton("Season: Thursday Crew · Winter 2027");
+    fireEvent.press(screen.getByRole("radio", { name: /All time/ }));
+    await advanceTime(1);
+
+    expect(screen.getByRole("button", { name: "Season: All time" })).toBeOnTheScreen();
+  });
+
   it("says when the player does not exist", async () => {
     apiMock.fail("getPlayer", { status: 404, code: "player_not_found" });
 

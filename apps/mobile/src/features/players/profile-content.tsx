@@ -29,7 +29,10 @@ interface ProfileContentProps {
 export function ProfileContent({ playerId, query }: ProfileContentProps): ReactElement {
   const { t } = useTranslation();
   const isViewer = playerId === useViewerId();
-  const [selectedSeasonId, setSelectedSeasonId] = useState<string>();
+  const [selection, setSelection] = useState<{ seasonId: string | undefined }>();
+  // All time leaves out imported matches, which may be all that a guest has. Seasons are newest first.
+  const defaultSeasonId = query.data?.kind === "guest" ? query.data.seasons[0]?.id : undefined;
+  const selectedSeasonId = selection ? selection.seasonId : defaultSeasonId;
   // Falls back to all time when the season stops being visible, as after leaving its league.
   const seasonId = query.data?.seasons.find(({ id }) => id === selectedSeasonId)?.id;
   const statisticsQuery = usePlayerStatistics(playerId, seasonId);
@@ -55,7 +58,7 @@ export function ProfileContent({ playerId, query }: ProfileContentProps): ReactE
               <PlayedSeasonPicker
                 seasons={player.seasons}
                 seasonId={seasonId}
-                onSelect={setSelectedSeasonId}
+                onSelect={(id) => setSelection({ seasonId: id })}
               />
             )}
             <QueryBoundary
