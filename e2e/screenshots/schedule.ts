@@ -27,7 +27,7 @@ defineScenario("Matches tab", async ({ openPhone, t, capture }) => {
   await page.getByRole("tab", { name: t("schedule.tabs.schedule") }).click();
   await page
     .getByRole("button", { name: /\d\d:\d\d/ })
-    .filter({ hasNotText: /\d (spot|plaza|to|sin)|All 4|completa/ })
+    .filter({ hasNotText: /\d (spot|plaza|to|sin)|All 4|Completo/ })
     .first()
     .click();
   await expect(page.getByText(t("schedule.responses.organiser"))).toBeVisible();

@@ -64,14 +64,14 @@ export function createDateFormatters(languageTag: string, t: TFunction): DateFor
     return `${formatDay(instant)}, ${formatTime(instant)}`;
   }
 
-  function formatDuration(durationMs: number): string {
+  function formatDuration(durationMs: number, calendarDayCount: number): string {
     if (durationMs < HOUR_MS) {
       return t("common.time.minutes", { count: Math.floor(durationMs / MINUTE_MS) });
     }
     if (durationMs < DAY_MS) {
       return t("common.time.hours", { count: Math.floor(durationMs / HOUR_MS) });
     }
-    return t("common.time.days", { count: Math.round(durationMs / DAY_MS) });
+    return t("common.time.days", { count: Math.max(1, calendarDayCount) });
   }
 
   // Hermes has no Intl.RelativeTimeFormat.
@@ -80,7 +80,8 @@ export function createDateFormatters(languageTag: string, t: TFunction): DateFor
     if (Math.abs(offsetMs) < MINUTE_MS) {
       return t("common.time.now");
     }
-    const duration = formatDuration(Math.abs(offsetMs));
+    const dayOffset = countDaysFromToday(new Date(instant));
+    const duration = formatDuration(Math.abs(offsetMs), Math.abs(dayOffset));
     return t(offsetMs < 0 ? "common.time.past" : "common.time.future", { duration });
   }
 

@@ -28,6 +28,7 @@ it.each([
   [-0.5, "hace 30 min"],
   [-2, "hace 2 h"],
   [24, "en 1 día"],
+  [25, "en 2 días"],
   [71.9, "en 3 días"],
 ])("formats an offset of %d hours as %s", (hourCount, expected) => {
   expect(spanish.formatRelativeTime(NOW.getTime() + hourCount * HOUR_MS)).toBe(expected);

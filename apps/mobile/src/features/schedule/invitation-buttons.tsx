@@ -29,7 +29,7 @@ export function InvitationButtons({ match, size }: InvitationButtonsProps): Reac
     return (
       <Button
         size={size}
-        variant="soft"
+        variant={size === "small" ? "soft" : "primary"}
         label={t("schedule.actions.takeSlot")}
         isLoading={takeSlot.isPending}
         onPress={() => takeSlot.mutate(request)}

@@ -82,6 +82,7 @@ export function LineupField({
           key={slotIndex}
           leading={avatar}
           title={name}
+          titleLineCount={2}
           subtitle={t("schedule.responses.organiser")}
         />
       );
@@ -91,6 +92,7 @@ export function LineupField({
         key={slotIndex}
         leading={avatar}
         title={name}
+        titleLineCount={2}
         aria-label={t("schedule.form.replacePlayer", { name })}
         onPress={pickPlayer}
         actions={

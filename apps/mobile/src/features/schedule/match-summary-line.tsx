@@ -28,7 +28,7 @@ export function MatchSummaryLine({
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" color="$muted" numberOfLines={2}>
+        <Text variant="caption" color="$muted" numberOfLines={3}>
           {caption}
         </Text>
       </YStack>

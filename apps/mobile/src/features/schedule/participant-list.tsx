@@ -34,6 +34,7 @@ export function ParticipantList({ match }: { match: ScheduledMatch }): ReactElem
         key={slotIndex}
         leading={<Avatar person={player} />}
         title={player.displayName}
+        titleLineCount={2}
         subtitle={
           player.id === match.schedule.organiser.id ? t("schedule.responses.organiser") : undefined
         }

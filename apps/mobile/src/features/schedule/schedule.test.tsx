@@ -97,6 +97,12 @@ describe("a scheduled match", () => {
     return renderApp("/matches/match-1", { gateways });
   }
 
+  test("is about to start in its last minute", async () => {
+    await renderMatch({ scheduledAt: "2027-01-12T12:00:40+01:00" });
+
+    expect(await screen.findByText("About to start")).toBeVisible();
+  });
+
   test("goes to the calendar as a 90-minute event at its club", async () => {
     const { calendar } = await renderMatch({ scheduledAt: "2027-01-14T19:30+01:00" });
 

@@ -23,7 +23,7 @@ export function ScheduledMatchDetail({ match }: { match: MatchView }): ReactElem
 
   return (
     <>
-      <ScheduledMatchHero match={match} isUpcoming={isUpcoming} />
+      <ScheduledMatchHero match={match} now={now} />
       {isUpcoming && canJoin(match) && <InvitationButtons match={match} />}
       {canAddScore(match, now) && <AddScoreButton matchId={match.id} />}
       <MatchReminderNote matchId={match.id} />

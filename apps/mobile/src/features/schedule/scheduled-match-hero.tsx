@@ -6,7 +6,10 @@ import { useTranslation } from "react-i18next";
 
 import { formatTeamName } from "../../format/names";
 import { useFormatters } from "../../hooks/use-formatters";
-import { getSlotPlayers, type ScheduledMatch } from "./scheduled-match";
+import { getSlotPlayers, hasStarted, type ScheduledMatch } from "./scheduled-match";
+
+/** `formatRelativeTime` says "just now" within a minute, and `now` lags by up to 30 seconds. */
+const MIN_COUNTDOWN_MS = 2 * 60_000;
 
 function TeamColumn({ slots }: { slots: (PlayerSummary | null)[] }): ReactElement {
   const { t } = useTranslation();
@@ -36,20 +39,35 @@ function TeamColumn({ slots }: { slots: (PlayerSummary | null)[] }): ReactElemen
 
 interface ScheduledMatchHeroProps {
   match: ScheduledMatch;
-  isUpcoming: boolean;
+  now: Date;
 }
 
-export function ScheduledMatchHero({ match, isUpcoming }: ScheduledMatchHeroProps): ReactElement {
+function StatusPill({ match, now }: ScheduledMatchHeroProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDay, formatRelativeTime, formatTime } = useFormatters();
+  const { formatRelativeTime } = useFormatters();
+  const remainingMs = new Date(match.scheduledAt).getTime() - now.getTime();
+  const countdown =
+    remainingMs < MIN_COUNTDOWN_MS
+      ? t("schedule.detail.aboutToStart")
+      : t("schedule.detail.starts", { time: formatRelativeTime(match.scheduledAt) });
+
+  return (
+    <Pill
+      tone="accent"
+      icon={Clock}
+      label={hasStarted(match, now) ? t("schedule.sections.awaitingResult") : countdown}
+    />
+  );
+}
+
+export function ScheduledMatchHero({ match, now }: ScheduledMatchHeroProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay, formatTime } = useFormatters();
   const slots = getSlotPlayers(match);
-  const status = isUpcoming
-    ? t("schedule.detail.starts", { time: formatRelativeTime(match.scheduledAt) })
-    : t("schedule.sections.awaitingResult");
 
   return (
     <HeroCard courtLines="centered" paddingHorizontal={12} gap={14} alignItems="center">
-      <Pill tone="accent" icon={Clock} label={status} />
+      <StatusPill match={match} now={now} />
       <YStack alignItems="center">
         <Text variant="display" color="$onHero">
           {formatTime(match.scheduledAt)}

@@ -49,6 +49,7 @@ export const schedule = {
     openSlot: "Open spot",
     versus: "vs",
     starts: "Starts {{time}}",
+    aboutToStart: "About to start",
   },
   declineDialog: {
     title: "Give up your spot?",

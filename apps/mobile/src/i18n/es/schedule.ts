@@ -57,6 +57,7 @@ export const schedule: typeof english = {
     openSlot: "Plaza libre",
     versus: "vs",
     starts: "Empieza {{time}}",
+    aboutToStart: "A punto de empezar",
   },
   declineDialog: {
     title: "¿Dejas tu plaza?",
