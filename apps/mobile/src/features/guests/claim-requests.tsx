@@ -1,6 +1,5 @@
 import type { GuestClaimView } from "@remontada/api-client";
-import { Avatar, Button, Card, Icon, SectionHeading, Text, XStack, YStack } from "@remontada/ui";
-import ArrowRight from "lucide-react-native/icons/arrow-right";
+import { AvatarStack, Button, Card, SectionHeading, Text, XStack, YStack } from "@remontada/ui";
 import UserCheck from "lucide-react-native/icons/user-check";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -22,17 +21,15 @@ function ClaimCard({ leagueId, claim }: { leagueId: string; claim: GuestClaimVie
 
   return (
     <Card gap={12}>
-      <XStack gap={8} alignItems="center">
-        <Avatar person={guest.player} size={40} />
-        <Icon icon={ArrowRight} size={18} color="muted" />
-        <Avatar person={claimant} size={40} />
+      <XStack gap={12} alignItems="center">
+        <AvatarStack people={[claimant, guest.player]} size={36} />
+        <YStack flex={1} gap={2}>
+          <Text variant="bodyStrong">{t("guests.review.statement", names)}</Text>
+          <Text variant="caption" color="$muted">
+            {t("guests.matchCount", { count: guest.matchCount })}
+          </Text>
+        </YStack>
       </XStack>
-      <YStack gap={2}>
-        <Text variant="bodyStrong">{t("guests.review.statement", names)}</Text>
-        <Text variant="caption" color="$muted">
-          {t("guests.matchCount", { count: guest.matchCount })}
-        </Text>
-      </YStack>
       <XStack gap={8}>
         <Button
           flex={1}

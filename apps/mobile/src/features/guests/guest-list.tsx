@@ -108,7 +108,7 @@ export function GuestList({ league }: { league: LeagueDetail }): ReactElement {
           <ListRow
             leading={<Avatar person={guest.player} size={40} />}
             title={guest.player.displayName}
-            titleLineCount={2}
+            titleLineCount={3}
             subtitle={t("guests.matchCount", { count: guest.matchCount })}
             actions={renderAction(guest)}
           />

@@ -2,12 +2,13 @@ import type { LeagueDetail } from "@remontada/api-client";
 import {
   Button,
   EmptyState,
+  ErrorState,
   ScreenScroll,
   Skeleton,
   SkeletonGroup,
   SkeletonRows,
 } from "@remontada/ui";
-import { useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import FileUp from "lucide-react-native/icons/file-up";
 import FileX from "lucide-react-native/icons/file-x";
 import Lock from "lucide-react-native/icons/lock";
@@ -88,6 +89,7 @@ function ImportSteps({ league }: { league: LeagueDetail }): ReactElement {
 export function ImportScreen(): ReactElement {
   const { leagueId } = useLocalSearchParams<{ leagueId: string }>();
   const { t } = useTranslation();
+  const router = useRouter();
   const query = useLeague(leagueId);
 
   return (
@@ -106,11 +108,12 @@ export function ImportScreen(): ReactElement {
           <ImportSteps league={league} />
         ) : (
           <StackScreen title={t("imports.title")}>
-            <EmptyState
-              variant="screen"
+            <ErrorState
               icon={Lock}
               title={t("imports.adminOnlyTitle")}
               message={t("imports.adminOnlyMessage", { name: league.admin.displayName })}
+              actionLabel={t("invites.goToLeague")}
+              onAction={() => router.dismissTo(`/leagues/${league.id}`)}
             />
           </StackScreen>
         )

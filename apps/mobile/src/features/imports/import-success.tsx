@@ -1,9 +1,22 @@
 import type { ImportSummary } from "@remontada/api-client";
-import { Button, Confetti, EmptyState, ScreenScroll } from "@remontada/ui";
+import {
+  Ball,
+  Button,
+  Confetti,
+  Heading,
+  HeroCard,
+  IconTile,
+  ListGroup,
+  ListRow,
+  ScreenScroll,
+  Text,
+} from "@remontada/ui";
 import { useRouter } from "expo-router";
+import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DropIn } from "../../components/drop-in";
 import { StackScreen } from "../../components/stack-screen";
 
 interface ImportSuccessProps {
@@ -33,17 +46,27 @@ export function ImportSuccess({ leagueId, summary, onRestart }: ImportSuccessPro
       }
     >
       <ScreenScroll>
-        <EmptyState
-          variant="screen"
-          title={t("imports.success.title", { count: summary.matchCount })}
-          message={t("imports.success.message", { season: summary.seasonName })}
-        >
-          <Button
-            variant="soft"
-            label={t("leagues.members.invite")}
+        <HeroCard paddingVertical={32} gap={6} alignItems="center">
+          <DropIn>
+            <Ball size={64} />
+          </DropIn>
+          <Heading variant="title" color="$onHero" marginTop={12} textAlign="center">
+            {t("imports.success.title", { count: summary.matchCount })}
+          </Heading>
+          <Text color="$onHeroMuted" textAlign="center">
+            {t("imports.success.message", { season: summary.seasonName })}
+          </Text>
+        </HeroCard>
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon={UserPlus} />}
+            title={t("leagues.members.invite")}
+            subtitle={t("imports.success.inviteHint")}
+            subtitleLineCount={4}
+            hasChevron
             onPress={() => router.navigate(`/leagues/${leagueId}/invite`)}
           />
-        </EmptyState>
+        </ListGroup>
       </ScreenScroll>
       <Confetti />
     </StackScreen>

@@ -1,5 +1,5 @@
 import type { ImportName, PlayerSummary } from "@remontada/api-client";
-import { Avatar, ListRow, Note, Pill, SearchField, Text, XStack } from "@remontada/ui";
+import { Avatar, ListRow, Note, Pill, SearchField, Text, useIsNarrow, XStack } from "@remontada/ui";
 import Check from "lucide-react-native/icons/check";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -29,7 +29,9 @@ function NameStatus({ importName, similarPlayer }: NameEntry): ReactElement {
   const { name, player, guestName } = importName;
 
   if (player !== null) {
-    return <Pill tone="success" icon={Check} label={player.displayName} />;
+    const kind = t(`imports.names.kinds.${player.kind === "guest" ? "guest" : "member"}`);
+    const label = player.displayName === name ? kind : player.displayName;
+    return <Pill tone="success" icon={Check} label={label} />;
   }
   if (guestName === null) {
     return <Pill tone="danger" label={t("imports.names.unresolved")} />;
@@ -49,11 +51,14 @@ function NameStatus({ importName, similarPlayer }: NameEntry): ReactElement {
 
 function NameRow({ entry, onPress }: { entry: NameEntry; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { name, player, guestName, rowCount } = entry.importName;
 
   return (
     <ListRow
-      leading={<Avatar person={player ?? buildNewGuest(guestName ?? name)} size={40} />}
+      leading={
+        !isNarrow && <Avatar person={player ?? buildNewGuest(guestName ?? name)} size={40} />
+      }
       title={name}
       subtitle={
         <XStack marginTop={2} columnGap={8} flexWrap="wrap" alignItems="center">

@@ -55,14 +55,14 @@ export function InviteCard({ code, url }: InviteCardProps): ReactElement {
         <Button
           variant="soft"
           size="small"
-          icon={Copy}
+          icon={isNarrow ? undefined : Copy}
           label={t("invites.copyCode")}
           onPress={() => void copyText(code, t("invites.codeCopied"))}
         />
         <Button
           variant="soft"
           size="small"
-          icon={Link}
+          icon={isNarrow ? undefined : Link}
           label={t("invites.copyLink")}
           onPress={() => void copyText(url, t("invites.linkCopied"))}
         />

@@ -17,6 +17,7 @@ import Share2 from "lucide-react-native/icons/share-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DropIn } from "../../components/drop-in";
 import { ScrollContent } from "../../components/scroll-content";
 import { StackScreen } from "../../components/stack-screen";
 import { useGateways } from "../../gateways";
@@ -66,6 +67,7 @@ function InviteContent({
 
   return (
     <StackScreen
+      title={isNewLeague ? undefined : name}
       backIcon={isNewLeague ? "close" : "back"}
       footer={
         <>
@@ -82,7 +84,9 @@ function InviteContent({
     >
       <ScrollContent>
         <YStack alignItems="center" gap={6} paddingHorizontal={12} paddingBottom={8}>
-          <Ball size={54} />
+          <DropIn>
+            <Ball size={54} />
+          </DropIn>
           <Heading
             level={1}
             variant="title"
@@ -91,7 +95,7 @@ function InviteContent({
             marginTop={8}
             textAlign="center"
           >
-            {t(isNewLeague ? "invites.createdTitle" : "invites.title", { league: name })}
+            {isNewLeague ? t("invites.createdTitle", { league: name }) : t("invites.title")}
           </Heading>
           <Text color="$muted" textAlign="center">
             {isNewLeague

@@ -5,8 +5,10 @@ import {
   advanceTime,
   apiMock,
   buildPage,
+  DIEGO,
   getCurrentPath,
   LUCIA,
+  MARCO,
   pressButton,
   renderApp,
   SARA,
@@ -17,6 +19,7 @@ import {
   buildOthersLeague,
   buildSeason,
   buildSeasonSummary,
+  buildStandings,
 } from "../../testing/league-fixtures";
 import { buildMatch } from "../../testing/match-fixtures";
 
@@ -169,5 +172,18 @@ describe("ending the season", () => {
 
     expect(await screen.findByText("Winter 2027 champion")).toBeOnTheScreen();
     expect(getCurrentPath()).toBe("/leagues/crew/seasons/season-2");
+  });
+
+  test("the summary shows the rank of a viewer who missed the podium", async () => {
+    const standings = buildStandings([MARCO, SARA, DIEGO, LUCIA]);
+    apiMock.respond("getStandings", standings);
+    apiMock.respond("getSeasonSummary", {
+      ...buildSeasonSummary(),
+      podium: standings.items.slice(0, 3),
+    });
+
+    await renderApp("/leagues/crew/seasons/season-2");
+
+    expect(await screen.findByText("Lucía Ortega")).toBeOnTheScreen();
   });
 });

@@ -1,15 +1,12 @@
 import type { LeagueDetail } from "@remontada/api-client";
-import { ListGroup, ListRow } from "@remontada/ui";
+import { Avatar, ListGroup, ListRow } from "@remontada/ui";
 import { useRouter } from "expo-router";
-import MapPin from "lucide-react-native/icons/map-pin";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
-import Tag from "lucide-react-native/icons/tag";
-import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ExportSeasonRow } from "../exports/export-season-row";
 import { GuestsRow } from "../guests/guests-row";
+import { LeagueOverviewCard } from "../leagues/league-overview-card";
 import { isViewerMember } from "../leagues/league-roles";
 import { ReportRow } from "../moderation/report-controls";
 import { LeaveLeagueRow } from "./exit-rows";
@@ -21,22 +18,13 @@ export function MemberSettings({ league }: { league: LeagueDetail }): ReactEleme
 
   return (
     <>
+      <LeagueOverviewCard league={league} />
       <ListGroup>
-        <ListRow icon={Trophy} title={t("leagueSettings.details.name")} value={league.name} />
         <ListRow
-          icon={MapPin}
-          title={t("leagueSettings.details.club")}
-          value={league.club?.name ?? t("leagueSettings.details.noClub")}
-        />
-        <ListRow
-          icon={Tag}
-          title={t("leagues.form.category")}
-          value={t(`common.category.${league.category}`)}
-        />
-        <ListRow
-          icon={ShieldCheck}
-          title={t("leagues.role.admin")}
-          value={league.admin.displayName}
+          leading={<Avatar person={league.admin} size={40} />}
+          overline={t("leagues.role.admin")}
+          title={league.admin.displayName}
+          titleLineCount={2}
           hasChevron
           onPress={() => router.navigate(`/players/${league.admin.id}`)}
         />

@@ -25,7 +25,7 @@ import { LeagueToolbar } from "./league-toolbar";
 import { MemberList } from "./members/member-list";
 import { StandingsList } from "./standings/standings-list";
 import { StandingsSkeleton } from "./standings/standings-skeleton";
-import { useLeague } from "./use-league";
+import { useCachedLeagueName, useLeague } from "./use-league";
 
 function LeagueContent({
   league,
@@ -95,11 +95,12 @@ export function LeagueScreen(): ReactElement {
   const { leagueId } = useLocalSearchParams<{ leagueId: string }>();
   const { t } = useTranslation();
   const query = useLeague(leagueId);
+  const cachedName = useCachedLeagueName(leagueId);
 
   return (
     <LeagueBoundary
       query={query}
-      title={t("leagues.fallbackTitle")}
+      title={cachedName ?? t("leagues.fallbackTitle")}
       skeleton={
         <SkeletonGroup>
           <Skeleton width={132} height={36} borderRadius="$pill" />

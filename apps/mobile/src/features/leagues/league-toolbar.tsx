@@ -1,5 +1,5 @@
 import type { LeagueDetail, SeasonView } from "@remontada/api-client";
-import { Icon, Text, XStack, YStack } from "@remontada/ui";
+import { Icon, Text, useIsNarrow, XStack, YStack } from "@remontada/ui";
 import Globe from "lucide-react-native/icons/globe";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactElement } from "react";
@@ -20,6 +20,11 @@ export function LeagueToolbar({
   onSelectSeason,
 }: LeagueToolbarProps): ReactElement {
   const { t } = useTranslation();
+  const visibility = t(`leagues.visibility.${league.visibility}`);
+  const category = t(`common.category.${league.category}`);
+  const captions = useIsNarrow()
+    ? [visibility, category]
+    : [`${visibility} · ${category}`, league.club?.name];
 
   return (
     <XStack gap={9} alignItems="center">
@@ -29,16 +34,11 @@ export function LeagueToolbar({
       <XStack flex={1} gap={5} alignItems="center">
         <Icon icon={league.visibility === "private" ? Lock : Globe} size={13} color="muted" />
         <YStack flex={1}>
-          <Text
-            variant="caption"
-            color="$muted"
-            numberOfLines={1}
-          >{`${t(`leagues.visibility.${league.visibility}`)} · ${t(`common.category.${league.category}`)}`}</Text>
-          {league.club && (
-            <Text variant="caption" color="$muted" numberOfLines={1}>
-              {league.club.name}
+          {captions.filter(Boolean).map((caption, index) => (
+            <Text key={index} variant="caption" color="$muted" numberOfLines={1}>
+              {caption}
             </Text>
-          )}
+          ))}
         </YStack>
       </XStack>
       <ShareStandingsButton leagueName={league.name} season={season} />

@@ -20,6 +20,7 @@ import {
   buildSeason,
   buildStandings,
 } from "../../testing/league-fixtures";
+import { buildHome } from "../../testing/people-fixtures";
 
 beforeEach(() => {
   apiMock.respond("getLeague", buildLeague());
@@ -130,6 +131,18 @@ describe("standings", () => {
     await advanceTime(500);
 
     expect(apiMock.getRequests("getStandings").at(-1)?.path).toBe("/seasons/season-1/standings");
+  });
+
+  test("a league that fails to load keeps the name that Home showed", async () => {
+    apiMock.respond("getHome", buildHome({ leagues: [buildLeague()] }));
+    apiMock.disconnect("getLeague");
+    await renderApp("/");
+
+    await pressButton(/Thursday Crew/);
+    await advanceTime(2000);
+
+    expect(screen.getByText("We couldn’t load this league")).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "Thursday Crew" })).toBeOnTheScreen();
   });
 
   test("a league that the viewer may not see has a not-found screen", async () => {

@@ -1,4 +1,9 @@
-import { getLeagueOptions, getLeagueQueryKey, type LeagueDetail } from "@remontada/api-client";
+import {
+  getHomeOptions,
+  getLeagueOptions,
+  getLeagueQueryKey,
+  type LeagueDetail,
+} from "@remontada/api-client";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { invalidateForEvent } from "../../api/invalidation";
@@ -6,6 +11,12 @@ import type { ApiQuery } from "../../api/query-types";
 
 export function useLeague(leagueId: string): ApiQuery<LeagueDetail> {
   return useQuery(getLeagueOptions({ path: { leagueId } }));
+}
+
+/** Reads the name from Home's cached list of the viewer's leagues, without a request. */
+export function useCachedLeagueName(leagueId: string): string | undefined {
+  const { data: home } = useQuery({ ...getHomeOptions(), enabled: false });
+  return home?.leagues.find(({ id }) => id === leagueId)?.name;
 }
 
 /** Returns a function that caches a league from a mutation's response and refetches what depends on it. */

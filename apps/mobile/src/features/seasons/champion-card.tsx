@@ -4,6 +4,9 @@ import Crown from "lucide-react-native/icons/crown";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DropIn } from "../../components/drop-in";
+import { Sunburst } from "./sunburst";
+
 interface ChampionCardProps {
   season: SeasonReference;
   champion: StandingsRow;
@@ -13,19 +16,29 @@ export function ChampionCard({ season, champion }: ChampionCardProps): ReactElem
   const { t } = useTranslation();
 
   return (
-    <HeroCard gap={18} paddingVertical={22}>
+    <HeroCard courtLines="none" gap={18} paddingVertical={22}>
       <YStack alignItems="center" gap={4}>
-        <Icon icon={Crown} size={30} color="gold" />
+        <DropIn>
+          <Icon icon={Crown} size={34} color="gold" />
+        </DropIn>
         <YStack
+          position="relative"
           padding={3}
           marginBottom={8}
           borderRadius="$pill"
           borderWidth={3}
           borderColor="$gold"
         >
+          <Sunburst />
           <Avatar person={champion.player} size={84} />
         </YStack>
-        <Text variant="label" color="$gold" textAlign="center">
+        <Text
+          variant="captionStrong"
+          color="$gold"
+          letterSpacing={1.2}
+          textTransform="uppercase"
+          textAlign="center"
+        >
           {t(season.status === "closed" ? "seasons.summary.champion" : "seasons.summary.leader", {
             season: season.name,
           })}

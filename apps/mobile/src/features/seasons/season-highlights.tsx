@@ -19,17 +19,21 @@ import { useTranslation } from "react-i18next";
 import { formatTeamName } from "../../format/names";
 import { useFormatters } from "../../hooks/use-formatters";
 import { useViewerId } from "../../stores/session";
+import { useStandings } from "../leagues/standings/use-standings";
 
 export function SeasonHighlights({ summary }: { summary: SeasonSummary }): ReactElement {
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
   const viewerId = useViewerId();
-  const { podium, biggestClimb, bestPair, matchCount } = summary;
+  const { season, podium, biggestClimb, bestPair, matchCount } = summary;
+  const viewerRow = useStandings(season.id).data?.pages[0]?.viewerRow;
+  const isViewerOnPodium = podium.some(({ player }) => player.id === viewerId);
+  const rows = viewerRow?.rank && !isViewerOnPodium ? [...podium, viewerRow] : podium;
 
   return (
     <>
       <ListGroup>
-        {podium.slice(1).map(({ rank, player, rating }) => (
+        {rows.slice(1).map(({ rank, player, rating }) => (
           <ListRow
             key={player.id}
             leading={
@@ -39,6 +43,7 @@ export function SeasonHighlights({ summary }: { summary: SeasonSummary }): React
               </XStack>
             }
             title={player.displayName}
+            titleLineCount={2}
             trailing={<Text variant="number">{rating}</Text>}
             isHighlighted={player.id === viewerId}
           />
@@ -51,6 +56,7 @@ export function SeasonHighlights({ summary }: { summary: SeasonSummary }): React
             leading={<Avatar person={biggestClimb.player} size={44} />}
             overline={t("seasons.summary.biggestClimb")}
             title={biggestClimb.player.displayName}
+            titleLineCount={2}
             trailing={<DeltaPill delta={biggestClimb.points} />}
           />
         )}
@@ -59,6 +65,7 @@ export function SeasonHighlights({ summary }: { summary: SeasonSummary }): React
             leading={<AvatarStack people={bestPair.players} size={24} />}
             overline={t("seasons.summary.bestPair")}
             title={formatTeamName(bestPair.players)}
+            titleLineCount={2}
             trailing={
               <Pill
                 tone="success"

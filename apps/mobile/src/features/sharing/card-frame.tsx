@@ -60,7 +60,8 @@ export function CardFrame({
                   {title}
                 </CardText>
               </YStack>
-              {children}
+              {/* Positioned, so that it paints above the court lines. */}
+              <YStack position="relative">{children}</YStack>
               <XStack marginTop={16} gap={7} alignItems="center">
                 <Ball size={20} />
                 <CardText fontFamily="$extrabold" color="$onHero" flexShrink={0}>

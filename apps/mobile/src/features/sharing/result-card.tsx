@@ -26,6 +26,7 @@ interface TeamPanelProps {
 
 function TeamPanel({ players, isWinner, rating }: TeamPanelProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
 
   return (
     <YStack
@@ -46,9 +47,9 @@ function TeamPanel({ players, isWinner, rating }: TeamPanelProps): ReactElement 
         const change = rating && findRatingChange(rating, player.id);
         return (
           <XStack key={player.id} gap={10} alignItems="center">
-            <Avatar person={player} size={isWinner ? 38 : 30} />
+            <Avatar person={player} size={isWinner && !isNarrow ? 38 : 30} />
             <CardText
-              variant={isWinner ? "button" : "bodyStrong"}
+              variant={isWinner && !isNarrow ? "button" : "bodyStrong"}
               color={isWinner ? "$ink" : "$onHero"}
               flex={1}
               numberOfLines={3}

@@ -18,15 +18,23 @@ const RATING_CELL = { width: 50, textAlign: "right" } as const;
 function Leaders({ rows }: { rows: StandingsRow[] }): ReactElement {
   return (
     <YStack paddingTop={12} paddingBottom={16} gap={4} alignItems="center">
-      <Icon icon={Crown} size={22} color="gold" />
       <XStack gap={8}>
         {rows.map(({ player }) => (
-          <YStack key={player.id} padding={3} borderRadius={40} borderWidth={2} borderColor="$gold">
-            <Avatar person={player} size={60} />
+          <YStack key={player.id} gap={4} alignItems="center">
+            <Icon icon={Crown} size={22} color="gold" />
+            <YStack padding={3} borderRadius="$pill" borderWidth={2} borderColor="$gold">
+              <Avatar person={player} size={60} />
+            </YStack>
           </YStack>
         ))}
       </XStack>
-      <CardText variant="heading" color="$onHero" marginTop={2}>
+      <CardText
+        variant="heading"
+        color="$onHero"
+        marginTop={2}
+        textAlign="center"
+        numberOfLines={2}
+      >
         {rows.map(({ player }) => getShortName(player)).join(" · ")}
       </CardText>
     </YStack>

@@ -139,8 +139,8 @@ export const imports = {
   success: {
     title_one: "{{count}} match imported",
     title_other: "{{count, number}} matches imported",
-    message:
-      "{{season}} is up to date. Now invite your group: whoever joins can find their name and keep their results.",
+    message: "The {{season}} standings are up to date.",
+    inviteHint: "Whoever joins can find their name and keep their results",
     standings: "See the standings",
     restart: "Back to imports",
   },

@@ -1,7 +1,7 @@
 export const invites = {
   createdTitle: "{{league}} is ready",
   createdMessage: "{{season}} has started. Now invite your group.",
-  title: "Invite players to {{league}}",
+  title: "Invite your group",
   message: "Anyone with this code can join.",
   approvalMessage: "Anyone with this code can ask to join, and you approve them.",
   adminOnlyTitle: "Only the admin can invite",
@@ -33,9 +33,6 @@ export const invites = {
     invalidCode: "A code has 8 letters and numbers.",
     invitedTo: "You’re invited to",
     runBy: "Run by {{name}}",
-    players: "Players",
-    category: "Category",
-    visibility: "League",
     needsApproval: "The admin approves each request before you can play.",
   },
 };

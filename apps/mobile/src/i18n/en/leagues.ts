@@ -1,4 +1,5 @@
 export const leagues = {
+  overview: { players: "Players", visibility: "League" },
   fallbackTitle: "League",
   loadError: "We couldn’t load this league",
   notFound: "We can’t find this league",
@@ -26,7 +27,7 @@ export const leagues = {
     title: "New league",
     submit: "Create league",
     name: "League name",
-    namePlaceholder: "Thursday Crew",
+    namePlaceholder: "For example, Thursday Crew",
     nameLength: "Use between 3 and 40 characters.",
     visibility: "Who can join",
     privateHint: "Only people with the invite code",

@@ -135,15 +135,15 @@ export const imports: typeof english = {
     defaultName: "Resultados anteriores",
   },
   standings: {
-    title: "Así queda la clasificación",
+    title: "Clasificación",
     seeAll: "Ver todo",
     record: "{{played}} PJ · {{won}} PG",
   },
   success: {
     title_one: "{{count}} partido importado",
     title_other: "{{count, number}} partidos importados",
-    message:
-      "La clasificación de «{{season}}» ya está al día. Ahora invita a tu grupo: quien se una podrá buscar su nombre y conservar sus resultados.",
+    message: "La clasificación de «{{season}}» ya está al día.",
+    inviteHint: "Quien se una podrá buscar su nombre y conservar sus resultados",
     standings: "Ver la clasificación",
     restart: "Volver a importaciones",
   },

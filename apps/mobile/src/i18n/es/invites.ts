@@ -3,7 +3,7 @@ import type { invites as english } from "../en/invites";
 export const invites: typeof english = {
   createdTitle: "«{{league}}» ya está en marcha",
   createdMessage: "Empieza «{{season}}». Ahora invita a tu grupo.",
-  title: "Invita a tu gente a «{{league}}»",
+  title: "Invita a tu grupo",
   message: "Cualquiera con este código puede unirse.",
   approvalMessage: "Cualquiera con este código puede solicitar unirse, y tú decides.",
   adminOnlyTitle: "Solo quien administra la liga puede invitar",
@@ -36,9 +36,6 @@ export const invites: typeof english = {
     invalidCode: "El código tiene 8 letras y números.",
     invitedTo: "Te han invitado a",
     runBy: "La administra {{name}}",
-    players: "Jugadores",
-    category: "Categoría",
-    visibility: "Liga",
     needsApproval: "Tu solicitud tendrá que aprobarse antes de que puedas jugar.",
   },
 };

@@ -1,6 +1,7 @@
 import type { leagues as english } from "../en/leagues";
 
 export const leagues: typeof english = {
+  overview: { players: "Jugadores", visibility: "Liga" },
   fallbackTitle: "Liga",
   loadError: "No hemos podido cargar esta liga",
   notFound: "No encontramos esta liga",
@@ -28,7 +29,7 @@ export const leagues: typeof english = {
     title: "Nueva liga",
     submit: "Crear liga",
     name: "Nombre de la liga",
-    namePlaceholder: "Los del jueves",
+    namePlaceholder: "Por ejemplo, Los del jueves",
     nameLength: "Usa entre 3 y 40 caracteres.",
     visibility: "Quién puede unirse",
     privateHint: "Solo quien tenga el código de invitación",

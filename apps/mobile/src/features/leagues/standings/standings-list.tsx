@@ -1,14 +1,13 @@
 import type { LeagueDetail, SeasonView, StandingsRow } from "@remontada/api-client";
-import { Banner, Confetti, PinnedRow, SkeletonGroup, YStack } from "@remontada/ui";
-import Crown from "lucide-react-native/icons/crown";
+import { Confetti, PinnedRow, SkeletonGroup, YStack } from "@remontada/ui";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { PaginatedList } from "../../../components/paginated-list";
 import { SlidingCell } from "../../../components/sliding-cell";
 import { useRowVisibility } from "../../../hooks/use-row-visibility";
 import { useViewerId } from "../../../stores/session";
 import { GuestClaimNotice } from "../../guests/guest-claim-notice";
+import { FirstRankCard } from "./first-rank-card";
 import { StandingsNotice } from "./standings-notice";
 import { StandingsPodium } from "./standings-podium";
 import { StandingsSkeleton } from "./standings-skeleton";
@@ -22,7 +21,6 @@ interface StandingsListProps {
 }
 
 export function StandingsList({ league, season }: StandingsListProps): ReactElement {
-  const { t } = useTranslation();
   const query = useStandings(season.id);
   const firstPage = query.data?.pages[0];
   const viewerRow = firstPage?.viewerRow;
@@ -40,14 +38,7 @@ export function StandingsList({ league, season }: StandingsListProps): ReactElem
         header={
           firstPage && (
             <>
-              {isFirstRankReached && (
-                <Banner
-                  tone="accent"
-                  icon={Crown}
-                  title={t("leagues.standings.firstRankTitle")}
-                  message={t("leagues.standings.firstRankMessage", { season: season.name })}
-                />
-              )}
+              {isFirstRankReached && <FirstRankCard seasonName={season.name} />}
               <GuestClaimNotice league={league} />
               <StandingsNotice league={league} season={season} />
               <StandingsPodium rows={firstPage.items} isSeasonClosed={season.status === "closed"} />

@@ -67,7 +67,7 @@ _MESSAGES = {
         es="Algunas filas, como la línea {line_number}, no tienen fecha. ¿Cuándo se jugaron?",
     ),
     ImportQuestionKind.DEFAULT_DATE: LocalizedText(
-        en="Which date should the matches without one have?",
+        en="When were the matches with no date played?",
         es="¿Qué fecha ponemos a los partidos que no la tienen?",
     ),
 }
