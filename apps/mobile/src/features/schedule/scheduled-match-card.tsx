@@ -1,5 +1,14 @@
 import type { MatchView } from "@remontada/api-client";
-import { AvatarStack, Card, Icon, SpokenSummary, Touchable, XStack, YStack } from "@remontada/ui";
+import {
+  AvatarStack,
+  Card,
+  Icon,
+  SpokenSummary,
+  Touchable,
+  useIsNarrow,
+  XStack,
+  YStack,
+} from "@remontada/ui";
 import { useRouter } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
@@ -22,6 +31,7 @@ export function ScheduledMatchCard({ match }: { match: MatchView }): ReactElemen
   const { t } = useTranslation();
   const router = useRouter();
   const now = useCurrentTime();
+  const isNarrow = useIsNarrow();
   const { formatDate, formatTime } = useFormatters();
   if (!isScheduled(match)) {
     return null;
@@ -47,8 +57,13 @@ export function ScheduledMatchCard({ match }: { match: MatchView }): ReactElemen
 
   if (canAddScore(match, now)) {
     return (
-      <Card flexDirection="row" paddingVertical={14} gap={8} alignItems="center">
-        <Touchable onPress={openMatch} style={{ flex: 1 }}>
+      <Card
+        flexDirection={isNarrow ? "column" : "row"}
+        alignItems={isNarrow ? "stretch" : "center"}
+        paddingVertical={14}
+        gap={isNarrow ? 12 : 8}
+      >
+        <Touchable onPress={openMatch} style={isNarrow ? undefined : { flex: 1 }}>
           <MatchSummaryLine {...summary} />
         </Touchable>
         <AddScoreButton matchId={match.id} size="small" variant="soft" />

@@ -6,7 +6,7 @@ export const reminders = {
   },
   note: "Reminder: {{time}}",
   banner: {
-    off: "Reminders are off. Allow notifications to get one before each match.",
+    off: "Reminders are off. Allow notifications to get them.",
     inexact: "Reminders may arrive late. Allow alarms to get them on time.",
     allow: "Allow",
   },
