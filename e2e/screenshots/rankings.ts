@@ -50,6 +50,8 @@ defineScenario("short histories", async ({ openPhone, t, capture }) => {
     .first()
     .click();
   await expect(page.getByText(t("rankings.noFriends"))).toBeVisible();
+  // The viewer's row is in view, so it has no pinned copy.
+  await expect(page.getByText(t("rankings.unranked"))).toHaveCount(1);
   await capture(page, "no-friends");
 });
 

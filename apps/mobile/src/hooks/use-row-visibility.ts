@@ -9,6 +9,8 @@ const PINNED_ROW_CLEARANCE = 76;
 interface RowVisibility<Item> {
   /** False until the list has measured its rows. */
   isOffScreen: boolean;
+  /** Call when the list gets other rows: a short list may not report its visible rows again. */
+  resetVisibility: () => void;
   /** Spread on the list. */
   listProps: Pick<
     FlatListProps<Item>,
@@ -28,6 +30,7 @@ export function useRowVisibility<Item>(rowKey: string): RowVisibility<Item> {
 
   return {
     isOffScreen,
+    resetVisibility: () => setIsOffScreen(false),
     listProps: {
       onViewableItemsChanged,
       viewabilityConfig: VIEWABILITY_CONFIG,

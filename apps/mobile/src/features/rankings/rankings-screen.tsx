@@ -16,6 +16,7 @@ import Users from "lucide-react-native/icons/users";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { getPageItems } from "../../api/pagination";
 import { PaginatedList } from "../../components/paginated-list";
 import { SlidingCell } from "../../components/sliding-cell";
 import { TabScreen } from "../../components/tab-screen";
@@ -35,9 +36,19 @@ export function RankingsScreen(): ReactElement {
   const [category, setCategory] = useState<Category>();
   const query = useRankings(audience, category);
   const historyQuery = useRatingHistory(category);
-  const { isOffScreen, listProps } = useRowVisibility<RankingRow>(useViewerId());
+  const { isOffScreen, resetVisibility, listProps } = useRowVisibility<RankingRow>(useViewerId());
   const firstPage = query.data?.pages[0];
   const viewerRow = firstPage?.items.length ? firstPage.viewerRow : undefined;
+  const isViewerLoaded = getPageItems(query.data).some(
+    (row) => row.player.id === viewerRow?.player.id,
+  );
+
+  function changeFilters(nextAudience: RankingAudience, nextCategory: Category | undefined): void {
+    if (nextAudience === audience && nextCategory === category) return;
+    resetVisibility();
+    setAudience(nextAudience);
+    setCategory(nextCategory);
+  }
 
   const header = (
     <>
@@ -46,7 +57,7 @@ export function RankingsScreen(): ReactElement {
         label={t("rankings.audience.label")}
         options={AUDIENCES.map((value) => ({ value, label: t(`rankings.audience.${value}`) }))}
         value={audience}
-        onChange={setAudience}
+        onChange={(value) => changeFilters(value, category)}
       />
       <ChipGroup<Category | "global">
         label={t("rankings.category")}
@@ -55,7 +66,7 @@ export function RankingsScreen(): ReactElement {
           ...CATEGORIES.map((value) => ({ value, label: t(`common.category.${value}`) })),
         ]}
         value={category ?? "global"}
-        onChange={(value) => setCategory(value === "global" ? undefined : value)}
+        onChange={(value) => changeFilters(audience, value === "global" ? undefined : value)}
       />
       {audience === "friends" && firstPage?.items.length === 1 && (
         <Banner
@@ -96,7 +107,7 @@ export function RankingsScreen(): ReactElement {
           errorTitle={t("rankings.loadError")}
           errorVariant="card"
         />
-        {viewerRow && isOffScreen && (
+        {viewerRow && (isOffScreen || !isViewerLoaded) && (
           <PinnedRow>
             <RankingListRow row={viewerRow} />
           </PinnedRow>

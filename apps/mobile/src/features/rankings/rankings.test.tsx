@@ -170,6 +170,20 @@ describe("Rankings", () => {
     expect(screen.getByLabelText("Rank 412, Lucía Ortega (You), rating 1187")).toBeOnTheScreen();
   });
 
+  it("unpins the viewer's row when a filter lists it", async () => {
+    apiMock.respond("listRankings", buildRankings([MARCO, LUCIA]));
+    await renderApp("/rankings");
+    fireEvent(screen.UNSAFE_getByType(FlatList), "viewableItemsChanged", {
+      viewableItems: [{ key: MARCO.id }],
+    });
+    apiMock.respond("listRankings", buildRankings([LUCIA]));
+
+    selectFriendsAudience();
+
+    await screen.findByText("Find friends");
+    expect(screen.getAllByLabelText(/Lucía Ortega \(You\)/)).toHaveLength(1);
+  });
+
   it("sends a player with no friends to the Friends tab", async () => {
     apiMock.respond("listRankings", buildRankings([LUCIA]));
     await renderApp("/rankings");
