@@ -49,7 +49,12 @@ export function RatingChangesTable({ match }: { match: MatchDetail }): ReactElem
         <SpokenSummary label={`${player.displayName}: ${spokenCells.join(", ")}`}>
           <XStack minHeight={50} paddingLeft={14} paddingRight={8} alignItems="center">
             {hasAvatars && <Avatar person={player} size={30} />}
-            <Text variant="bodyStrong" flex={1} marginLeft={hasAvatars ? 8 : 0} numberOfLines={1}>
+            <Text
+              variant={isNarrow ? "label" : "bodyStrong"}
+              flex={1}
+              marginLeft={hasAvatars ? 8 : 0}
+              numberOfLines={1}
+            >
               {getShortName(player)}
             </Text>
             {cells.map(({ label, width, delta }) => (
