@@ -7,7 +7,7 @@ import {
   logPendingMatch,
   LONG_NAMES,
 } from "../support/leagues";
-import { failRequests, stallRequests } from "../support/network";
+import { failRequests, fulfillRequests, stallRequests } from "../support/network";
 import { scrollToTopEdge, sendFriendRequest } from "../support/people";
 import { defineScenario } from "../support/screenshots";
 
@@ -69,4 +69,13 @@ defineScenario("home states", async ({ openPhone, t, capture }) => {
   });
   await expect(errorPage.getByText(t("home.loadError"))).toBeVisible();
   await capture(errorPage, "error");
+});
+
+defineScenario("crash", async ({ openPhone, t, capture }) => {
+  const page = await openPhone(await createPlayer("Nora Vidal"), {
+    // A response without the expected fields makes Home throw while it renders.
+    beforeLoad: (phone) => fulfillRequests(phone, /^\/home$/, {}),
+  });
+  await expect(page.getByText(t("common.errors.crashTitle"))).toBeVisible();
+  await capture(page, "crash");
 });

@@ -15,3 +15,12 @@ export async function stallRequests(page: Page, pathPattern: RegExp): Promise<vo
 export async function failRequests(page: Page, pathPattern: RegExp): Promise<void> {
   await page.route(matchApiPath(pathPattern), (route) => route.abort());
 }
+
+/** Answers the matching API requests with `json`. */
+export async function fulfillRequests(
+  page: Page,
+  pathPattern: RegExp,
+  json: object,
+): Promise<void> {
+  await page.route(matchApiPath(pathPattern), (route) => route.fulfill({ json }));
+}

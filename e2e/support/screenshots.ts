@@ -69,6 +69,8 @@ async function captureVariants(page: Page, name: string, language: string): Prom
     }
     await page.screenshot({
       path: path.join(REPOSITORY_DIRECTORY, ".output/screenshots", feature, `${name}.${id}.png`),
+      // A phone draws no focus ring.
+      style: "* { outline: none !important; }",
     });
     if (textScale !== undefined) {
       await restoreText(page);
