@@ -18,6 +18,19 @@ def test_demo_gives_the_main_player_a_consistent_home(client, session_factory, s
     assert_ratings_match_replay(session_factory)
 
 
+def test_demo_gives_the_main_player_three_different_record_holders(
+    client, session_factory, settings, gateways
+):
+    with session_factory.begin() as session:
+        load_demo_data(session, settings, gateways)
+    lucia = sign_in(client, "Lucía Ortega")
+
+    statistics = read_json(lucia.get(f"/players/{lucia.id}/statistics"))
+
+    record_kinds = ("bestPartner", "mostBeaten", "toughestOpponent")
+    assert len({statistics[kind]["player"]["id"] for kind in record_kinds}) == 3
+
+
 def test_database_with_a_player_is_left_unchanged(player, session_factory, settings, gateways):
     with session_factory.begin() as session:
         load_demo_data(session, settings, gateways)
