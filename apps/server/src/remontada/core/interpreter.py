@@ -2,7 +2,7 @@ import gc
 import sys
 
 YOUNG_OBJECT_THRESHOLD = 20_000
-THREAD_SWITCH_INTERVAL_SECONDS = 0.0002
+THREAD_SWITCH_INTERVAL_SECONDS = 0.001
 
 
 def tune_interpreter() -> None:
@@ -12,4 +12,5 @@ def tune_interpreter() -> None:
     # At the default of 700, building one page starts several collections.
     gc.set_threshold(YOUNG_OBJECT_THRESHOLD)
     # A request waits for the GIL after each query: by default 5 ms, if a replay or import has it.
+    # Below 1 ms, the additional context switches reduce throughput.
     sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SECONDS)
