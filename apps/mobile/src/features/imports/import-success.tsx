@@ -46,9 +46,16 @@ export function ImportSuccess({ leagueId, summary, onRestart }: ImportSuccessPro
       }
     >
       <ScreenScroll>
-        <HeroCard paddingVertical={32} gap={6} alignItems="center">
+        <HeroCard
+          courtLines="screen"
+          flexGrow={1}
+          paddingVertical={32}
+          gap={6}
+          alignItems="center"
+          justifyContent="center"
+        >
           <DropIn>
-            <Ball size={64} />
+            <Ball size={80} />
           </DropIn>
           <Heading variant="title" color="$onHero" marginTop={12} textAlign="center">
             {t("imports.success.title", { count: summary.matchCount })}

@@ -51,18 +51,24 @@ export function InviteCard({ code, url }: InviteCardProps): ReactElement {
           {formatInviteCode(code)}
         </Text>
       </SpokenSummary>
-      <XStack flexWrap="wrap" justifyContent="center" gap={8} marginTop={4}>
+      <XStack
+        flexDirection={isNarrow ? "column" : "row"}
+        flexWrap={isNarrow ? "nowrap" : "wrap"}
+        justifyContent="center"
+        gap={8}
+        marginTop={4}
+      >
         <Button
           variant="soft"
           size="small"
-          icon={isNarrow ? undefined : Copy}
+          icon={Copy}
           label={t("invites.copyCode")}
           onPress={() => void copyText(code, t("invites.codeCopied"))}
         />
         <Button
           variant="soft"
           size="small"
-          icon={isNarrow ? undefined : Link}
+          icon={Link}
           label={t("invites.copyLink")}
           onPress={() => void copyText(url, t("invites.linkCopied"))}
         />

@@ -19,9 +19,9 @@ const RAY_PATH = Array.from({ length: RAY_COUNT }, (_, index) => {
   return `M${RADIUS} ${RADIUS}L${formatRimPoint(startAngle)}L${formatRimPoint(startAngle + rayAngle)}Z`;
 }).join("");
 
-/** Gold rays that open out from the centre of a positioned parent. An ancestor must clip them. */
+/** Rays that open out from the centre of a positioned parent. An ancestor must clip them. */
 export function Sunburst(): ReactElement {
-  const { gold } = useColors();
+  const { onHeroMuted } = useColors();
   const progress = useEntranceProgress(DURATION_MS);
   const entranceStyle = useAnimatedStyle(() => ({
     transform: [{ scale: progress.get() }, { rotate: `${(progress.get() - 1) * 60}deg` }],
@@ -38,9 +38,9 @@ export function Sunburst(): ReactElement {
             r={RADIUS}
             gradientUnits="userSpaceOnUse"
           >
-            <Stop offset={0.2} stopColor={gold} stopOpacity={0.26} />
-            <Stop offset={0.5} stopColor={gold} stopOpacity={0.08} />
-            <Stop offset={1} stopColor={gold} stopOpacity={0} />
+            <Stop offset={0.2} stopColor={onHeroMuted} stopOpacity={0.26} />
+            <Stop offset={0.5} stopColor={onHeroMuted} stopOpacity={0.08} />
+            <Stop offset={1} stopColor={onHeroMuted} stopOpacity={0} />
           </RadialGradient>
         </Defs>
         <Path d={RAY_PATH} fill="url(#sunburst)" />
