@@ -2,8 +2,7 @@ import { spawnSync } from "node:child_process";
 import path from "node:path";
 
 export const REPOSITORY_DIRECTORY = path.resolve(__dirname, "../..");
-export const SERVER_DIRECTORY = path.join(REPOSITORY_DIRECTORY, "apps/server");
-export const PYTHON_PATH = path.join(SERVER_DIRECTORY, ".venv/bin/python");
+export const PYTHON_PATH = path.join(REPOSITORY_DIRECTORY, "apps/server/.venv/bin/python");
 
 /** Lets Python import the development entry points. */
 export const PYTHON_ENVIRONMENT = { PYTHONPATH: path.join(REPOSITORY_DIRECTORY, "dev/server") };

@@ -5,6 +5,7 @@ export {
   advanceTime,
   getCurrentPath,
   getCurrentUrl,
+  pickPlayers,
   pressButton,
   renderApp,
   setOnline,

@@ -88,3 +88,11 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 export function getCurrentPath(): string {
   return routerStore.getRouteInfo().pathname;
 }
+
+/** Ticks players in the open player sheet, then waits for it to close. */
+export async function pickPlayers(...names: string[]): Promise<void> {
+  for (const name of names) {
+    fireEvent.press(await screen.findByRole("checkbox", { name }));
+  }
+  await advanceTime(500);
+}

@@ -1,5 +1,4 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { MatchDetail } from "@remontada/api-client";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { randomUUID } from "expo-crypto";
 
@@ -12,6 +11,7 @@ import {
   getCurrentUrl,
   LUCIA,
   MARCO,
+  pickPlayers,
   pressButton,
   renderApp,
   SARA,
@@ -25,6 +25,7 @@ import {
   buildPlayerOption,
   buildScopeRating,
 } from "../../testing/match-fixtures";
+import { buildScheduledMatch } from "../../testing/schedule-fixtures";
 import * as playerSlotModule from "./player-slot-button";
 import * as timeAndClubModule from "./time-and-club-fields";
 
@@ -33,13 +34,6 @@ jest.mock("expo-haptics");
 
 const GUEST = { id: "guest", displayName: "Iker Soto", photoUrl: null, kind: "guest" } as const;
 const DUPLICATE = { status: 409, code: "match_duplicate", details: { matchId: "other-match" } };
-
-async function pickPlayers(...names: string[]) {
-  for (const name of names) {
-    fireEvent.press(await screen.findByRole("checkbox", { name }));
-  }
-  await advanceTime(500);
-}
 
 function pressKeys(...keys: number[]) {
   for (const games of keys) {
@@ -66,19 +60,11 @@ function getSentBodies() {
   return apiMock.getRequests("logMatch").map(({ body }) => body);
 }
 
-function buildScheduledMatch(): MatchDetail {
-  const participants = [SARA, DIEGO, MARCO, LUCIA].map((player, slot) => ({
-    player,
-    slot,
-    response: "accepted" as const,
-  }));
-  return buildMatch({
+function buildPlayedScheduledMatch() {
+  return buildScheduledMatch({
     id: "scheduled-1",
-    status: "scheduled",
-    sets: [],
-    playedAt: null,
     scheduledAt: new Date(Date.now() - 2 * 60 * 60_000).toISOString(),
-    schedule: { organiser: SARA, participants, openSlotCount: 0, viewerResponse: "accepted" },
+    lineup: [SARA, DIEGO, MARCO, LUCIA],
   });
 }
 
@@ -308,7 +294,7 @@ describe("when the server does not accept the result", () => {
 
 describe("a prefilled form", () => {
   test("converts a scheduled match under its id, with the viewer's team first", async () => {
-    const match = buildScheduledMatch();
+    const match = buildPlayedScheduledMatch();
     apiMock.respond("getMatch", match);
     await renderApp("/matches/log?scheduledMatchId=scheduled-1");
     await screen.findByText("Review result");
@@ -324,7 +310,7 @@ describe("a prefilled form", () => {
   });
 
   test("saves the result of a cancelled match under a new id", async () => {
-    apiMock.respond("getMatch", buildScheduledMatch());
+    apiMock.respond("getMatch", buildPlayedScheduledMatch());
     apiMock.fail("logMatch", { status: 409, code: "match_cancelled" });
     await renderApp("/matches/log?scheduledMatchId=scheduled-1");
     await screen.findByText("Review result");

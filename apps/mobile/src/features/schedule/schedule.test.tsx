@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import type { Gateways } from "../../gateways";
@@ -12,6 +12,7 @@ import {
   getCurrentUrl,
   LUCIA,
   MARCO,
+  pickPlayers,
   pressButton,
   renderApp,
   SARA,
@@ -157,16 +158,13 @@ describe("a scheduled match", () => {
 });
 
 describe("Schedule match", () => {
-  async function pickPlayers(slotLabel: string, ...names: string[]) {
+  async function fillSlots(slotLabel: string, ...names: string[]) {
     await pressButton(slotLabel);
-    for (const name of names) {
-      fireEvent.press(await screen.findByRole("checkbox", { name }));
-    }
-    await advanceTime(500);
+    await pickPlayers(...names);
   }
 
   async function pickPartner() {
-    await pickPlayers("Add a partner", MARCO.displayName);
+    await fillSlots("Add a partner", MARCO.displayName);
     await pressButton("Done");
   }
 
@@ -251,7 +249,7 @@ describe("Schedule match", () => {
     );
     apiMock.respond("getMatchFormOptions", buildMatchOptions(players));
     await renderApp("/matches/schedule");
-    await pickPlayers("Add a partner", MARCO.displayName, SARA.displayName, DIEGO.displayName);
+    await fillSlots("Add a partner", MARCO.displayName, SARA.displayName, DIEGO.displayName);
 
     await pressButton("Use these teams");
     await pressButton("Send invitations");
@@ -265,7 +263,7 @@ describe("Schedule match", () => {
     apiMock.respond("getMatch", buildScheduledMatch({ lineup: [LUCIA, MARCO, SARA] }));
     await renderApp("/matches/schedule?editMatchId=match-1");
 
-    await pickPlayers("Replace Marco Peña", DIEGO.displayName);
+    await fillSlots("Replace Marco Peña", DIEGO.displayName);
     await pressButton("Save changes");
 
     expect(apiMock.getRequests("updateScheduledMatch")).toMatchObject([
